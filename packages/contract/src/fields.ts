@@ -26,11 +26,11 @@ export function lineOfText(maxLength: number): z.ZodString {
 
 const PAGE_ROWS_ERROR = `Must be a whole number from 1 to ${MAX_PAGE_ROWS}`;
 
+export const CURSOR_ERROR = 'Must be the nextCursor of an earlier page';
+export const position = z.string().regex(/^[1-9]\d{0,14}$/, CURSOR_ERROR);
+
 export const pageQuery = z.object({
-  cursor: z
-    .string()
-    .regex(/^[1-9]\d{0,14}$/, 'Must be the nextCursor of an earlier page')
-    .optional(),
+  cursor: position.optional(),
   limit: z.coerce
     .number<number>(PAGE_ROWS_ERROR)
     .int(PAGE_ROWS_ERROR)

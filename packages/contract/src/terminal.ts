@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { dayRange, id, instant, nextCursor, pageQuery, requestId } from './fields';
+import {
+  CURSOR_ERROR,
+  dayRange,
+  id,
+  instant,
+  localDay,
+  nextCursor,
+  pageQuery,
+  position,
+  requestId,
+} from './fields';
 import { MAX_PURCHASE_CENTS } from './limits';
 import { centsBetween } from './money';
 import { tagUid } from './tag-identity';
@@ -36,7 +46,12 @@ export const vendorRefundAnswer = z.object({
 });
 export type VendorRefundAnswer = z.output<typeof vendorRefundAnswer>;
 
-export const salesQuery = dayRange.safeExtend(pageQuery.shape);
+const salesCursor = z
+  .string()
+  .transform((cursor) => cursor.split('_'))
+  .pipe(z.tuple([localDay, position], CURSOR_ERROR));
+
+export const salesQuery = dayRange.safeExtend({ ...pageQuery.shape, cursor: salesCursor.optional() });
 export type SalesQuery = z.output<typeof salesQuery>;
 
 export const sale = z.object({
