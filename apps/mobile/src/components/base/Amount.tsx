@@ -1,0 +1,18 @@
+import { CURRENCY, formatCents } from '@prepaid-tag/contract/money';
+import type { ReactNode } from 'react';
+import { AppText } from './AppText';
+
+/** A screen's main figure. */
+export function Amount({ cents }: { cents: number }): ReactNode {
+  return (
+    <AppText variant="display" figures maxFontSizeMultiplier={1.3}>
+      <AppText variant="strong" ink="quiet" style={IN_LINE}>
+        {CURRENCY}
+      </AppText>{' '}
+      {formatCents(cents)}
+    </AppText>
+  );
+}
+
+// On a phone, nested text would otherwise give the whole line its own smaller height.
+const IN_LINE = { lineHeight: undefined, letterSpacing: 0 };
