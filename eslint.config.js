@@ -14,7 +14,7 @@ const ROUTES = { regex: '/http/|routes$|^fastify', message: 'Routes import opera
 const QUERIES = { regex: '^drizzle-orm|^pg$|/database/schema', message: 'Queries belong in an operation.' };
 const IO = { regex: '^node:|^react', message: 'The contract does no I/O and knows no platform.' };
 const SUBJECTS = {
-  regex: '^\\.\\./(?!database/|refusal$|schema/)',
+  regex: '^\\.\\./(?!paths$|refusal$)',
   message: 'The database layer knows no subject.',
 };
 

@@ -1,6 +1,6 @@
-import { existsSync, mkdirSync, openSync, readFileSync, writeFileSync } from 'node:fs';
+import { closeSync, existsSync, mkdirSync, openSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import FileLock from 'fd-lock';
+import { tryLock } from 'fs-native-extensions';
 import { publishDurably } from '../database/durable-files';
 import { randomToken } from '../keyring';
 import { StartRefusal } from '../refusal';
@@ -9,8 +9,8 @@ export type SecretName = 'secret-key' | 'operator-token';
 
 export const databaseDirOf = (dataDir: string): string => join(dataDir, 'database');
 
-/** The operating system holds the lock, so a crash gives it back at once. */
-export async function lockDataDirectory(dataDir: string): Promise<FileLock> {
+/** The operating system holds the lock, so a crash gives it back at once. Returns the way to unlock. */
+export function lockDataDirectory(dataDir: string): () => void {
   let descriptor: number;
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -18,13 +18,9 @@ export async function lockDataDirectory(dataDir: string): Promise<FileLock> {
   } catch (error) {
     throw new StartRefusal(`DATA_DIR cannot be used: ${(error as Error).message}`);
   }
-  const lock = new FileLock(descriptor);
-  await lock.ready().catch(() => {
-    throw new StartRefusal(
-      `Another server is using the data directory ${dataDir}. Stop it, or set DATA_DIR.`,
-    );
-  });
-  return lock;
+  if (tryLock(descriptor)) return () => closeSync(descriptor);
+  closeSync(descriptor);
+  throw new StartRefusal(`Another server is using the data directory ${dataDir}. Stop it, or set DATA_DIR.`);
 }
 
 export function readSecret(dataDir: string, name: SecretName): string | undefined {

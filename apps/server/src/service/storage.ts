@@ -28,13 +28,13 @@ export async function openStorage(settings: Settings): Promise<Storage> {
     };
   }
 
-  const lock = await lockDataDirectory(settings.dataDir);
+  const unlock = lockDataDirectory(settings.dataDir);
   try {
     const secrets = secretsInDataDirectory(settings);
     const driver = await embeddedDriver(databaseDirOf(settings.dataDir));
-    return { ...secrets, driver: { ...driver, close: () => driver.close().finally(() => lock.close()) } };
+    return { ...secrets, driver: { ...driver, close: () => driver.close().finally(unlock) } };
   } catch (error) {
-    await lock.close();
+    unlock();
     throw error;
   }
 }
