@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { DOCK_CLEARANCE } from '@/navigation/Dock';
 import { layout } from '@/theme/layout';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useSurfaces } from '@/theme/surfaces';
@@ -31,8 +32,10 @@ function ToastCard({ type, text1 = '', text2, isVisible, onPress }: ToastConfigP
 const renderCard = (toast: ToastConfigParams<unknown>): ReactNode => <ToastCard {...toast} />;
 const CARDS = { success: renderCard, error: renderCard };
 
+/** Above the dock or a form's button, where a toast hides neither those nor the way back. */
 export function Toasts(): ReactNode {
-  return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + SPACE.sm} visibilityTime={5_000} />;
+  const bottomOffset = useSafeAreaInsets().bottom + DOCK_CLEARANCE;
+  return <Toast config={CARDS} position="bottom" bottomOffset={bottomOffset} visibilityTime={5_000} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,47 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const SMALLEST_TARGET = 44;
+
+/** Runs in the page: targets that are too small, and text that is clipped or runs out of its box or the screen. */
+function findLayoutFaults(smallestTarget: number): string[] {
+  const faults: string[] = [];
+  const shown = (selector: string): HTMLElement[] =>
+    [...document.querySelectorAll<HTMLElement>(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
+    );
+
+  for (const target of shown('button, input, [role=switch], [role=radio], [role=checkbox]')) {
+    if (Math.min(target.offsetWidth, target.offsetHeight) < smallestTarget) {
+      faults.push(`Too small: ${target.ariaLabel}`);
+    }
+  }
+  for (const text of shown('[dir=auto]:not(input)')) {
+    const box = text.getBoundingClientRect();
+    const limit = Math.min(innerWidth, text.parentElement?.getBoundingClientRect().right ?? Infinity);
+    if (box.left < 0 || box.right > limit + 1 || text.scrollWidth > text.clientWidth + 1) {
+      faults.push(`Cut off: ${text.textContent}`);
+    }
+  }
+  return faults;
+}
+
+/** Checks what is on screen with axe and for its layout. With SCREENSHOTS set, it also saves a picture there. */
+export async function inspect(page: Page, name: string): Promise<void> {
+  await page.evaluate(() => document.fonts.ready);
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+
+  expect.soft([...serious, ...(await page.evaluate(findLayoutFaults, SMALLEST_TARGET))], name).toEqual([]);
+
+  if (process.env.SCREENSHOTS) {
+    const dark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+    const look = `${dark ? 'dark' : 'light'}-${page.viewportSize()?.width}`;
+    await page.screenshot({ path: `${process.env.SCREENSHOTS}/${look}/${name}.png` });
+  }
+}
