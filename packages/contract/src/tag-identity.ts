@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-const UID_SHAPE = /^[0-9A-F]{2}(?:[\s:-]*[0-9A-F]{2})*$/;
+const UID_SHAPE = /^[0-9A-F]{2}(?:[\s:-]*[0-9A-F]{2})*$/i;
 const UID_HEX_LENGTHS = [8, 14, 20];
 
 /** An NFC-A UID of 4, 7 or 10 bytes as upper-case hex. Nothing is padded, and decimal is never guessed. */
 export function parseTagUid(typed: string): string | null {
-  const text = typed.trim().toUpperCase();
+  const text = typed.trim();
   if (!UID_SHAPE.test(text)) return null;
-  const hex = text.replace(/[\s:-]/g, '');
+  const hex = text.replace(/[\s:-]/g, '').toUpperCase();
   return UID_HEX_LENGTHS.includes(hex.length) ? hex : null;
 }
 
