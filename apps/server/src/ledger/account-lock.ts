@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { readMoment, type Moment } from '../database/clock';
 import type { Queries } from '../database/database';
+import { inOneRoundTrip } from '../database/round-trip';
 import { accounts } from '../database/schema/accounts';
 import { found, Refusal } from '../refusal';
 import { Journal, type LockedAccount } from './journal';
@@ -27,7 +28,7 @@ export function withAccount<T>(
     const moment = await readMoment(db, clock);
     const journal = new Journal(moment);
     const result = await work({ db, account: found(account, 'account'), moment, journal });
-    await journal.write(db);
+    await inOneRoundTrip(db, journal.statements());
     return result;
   });
 }

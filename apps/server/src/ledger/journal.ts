@@ -1,7 +1,7 @@
 import type { DeclineReason, TransactionStatus, TransactionType } from '@prepaid-tag/contract/transactions';
+import type pg from 'pg';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Moment } from '../database/clock';
-import type { Queries } from '../database/database';
 import { RowSet } from '../database/row-set';
 import type { Book } from '../database/schema/books';
 
@@ -84,6 +84,7 @@ const SPENDING = new RowSet<SpendingRow>(EVENTS.nextParameter, {
   spentCents: 'int4',
 });
 
+// The last condition repeats the join, so that no plan can read all accounts.
 const WRITE_JOURNAL = `
   with new_transactions as (
     insert into transactions (${TRANSACTIONS.names}, created_at, local_day)
@@ -100,7 +101,7 @@ const WRITE_JOURNAL = `
   )
   update accounts
   set balance_cents = given.balance_cents, points_balance = given.points_balance, last_event_id = given.last_event_id
-  from ${ACCOUNTS.table} where accounts.id = given.id`;
+  from ${ACCOUNTS.table} where accounts.id = given.id and accounts.id = any ($3)`;
 
 /**
  * Collects what one database transaction adds to the books, and writes it in one statement.
@@ -162,21 +163,24 @@ export class Journal {
     });
   }
 
-  async write(db: Queries): Promise<void> {
-    if (this.#accounts.size === 0) return;
-    await db.$client.query({
-      name: 'write-journal',
-      text: WRITE_JOURNAL,
-      values: [
-        this.moment.now,
-        this.moment.localDay,
-        ...ACCOUNTS.values([...this.#accounts]),
-        ...TRANSACTIONS.values(this.#transactions),
-        ...LEDGER.values(this.#ledger),
-        ...POINTS.values(this.#points),
-        ...EVENTS.values(this.#events),
-        ...SPENDING.values([...this.#spending.values()]),
-      ],
-    });
+  /** The statement that writes it all, or none where nothing was added. */
+  statements(): pg.QueryConfig[] {
+    if (this.#accounts.size === 0) return [];
+    return [
+      {
+        name: 'write-journal',
+        text: WRITE_JOURNAL,
+        values: [
+          this.moment.now,
+          this.moment.localDay,
+          ...ACCOUNTS.values([...this.#accounts]),
+          ...TRANSACTIONS.values(this.#transactions),
+          ...LEDGER.values(this.#ledger),
+          ...POINTS.values(this.#points),
+          ...EVENTS.values(this.#events),
+          ...SPENDING.values([...this.#spending.values()]),
+        ],
+      },
+    ];
   }
 }

@@ -2,6 +2,7 @@ import type { PurchaseRequest } from '@prepaid-tag/contract/terminal';
 import type { DeclineReason } from '@prepaid-tag/contract/transactions';
 import { SELECT_MOMENT, type Clock, type Moment } from '../database/clock';
 import type { Queries } from '../database/database';
+import { inOneRoundTrip } from '../database/round-trip';
 import { RowSet } from '../database/row-set';
 import { onlyRow } from '../database/rows';
 import type { LockedAccount } from '../ledger/journal';
@@ -66,50 +67,44 @@ const ASKED = new RowSet<Pick<Purchase, 'keyHash' | 'requestId' | 'tagUid'>>(2, 
   tagUid: 'text',
 });
 
+// The limit keeps the planner from joining the table in any other way than by one look-up for each purchase.
+const lookUp = (table: string, condition: string): string =>
+  `left join lateral (select * from ${table} where ${condition} limit 1) as ${table} on true`;
+
 // A statement of its own, so that it sees all that was committed before the locks were taken.
 const READ_FACTS = `
   with moment as materialized (${SELECT_MOMENT})
-  select asked.index::int4, moment.*, vendors.id as "vendorId", vendors.participating,
-    case when answer.request_id is not null then json_build_object(
-      'tagUid', answer.tag_uid, 'amountCents', answer.amount_cents, 'declineReason', answer.decline_reason,
-      'transactionId', answer.transaction_id, 'pointsEarned', answer.points_earned, 'reversed', answer.reversed
+  select moment.*, vendors.id as "vendorId", vendors.participating,
+    case when purchase_answers.request_id is not null then json_build_object(
+      'tagUid', purchase_answers.tag_uid, 'amountCents', amount_cents, 'declineReason', decline_reason,
+      'transactionId', transaction_id, 'pointsEarned', points_earned, 'reversed', reversed
     ) end as stored,
-    tags.id, tags.account_id as "accountId", tags.status, tags.daily_limit_cents as "dailyLimitCents",
-    tags.pin_hash as "pinHash", tags.pin_fail_count as "pinFailCount", tags.pin_locked_until as "pinLockedUntil",
-    coalesce(spending.spent_cents, 0) as "spentTodayCents", block.tag_id is not null as "vendorBlocked"
-  from moment cross join (select row_number() over () - 1 as index, * from ${ASKED.table}) as asked
-  left join terminals on terminals.key_hash = asked.key_hash and terminals.revoked_at is null
-  left join vendors on vendors.id = terminals.vendor_id
-  left join purchase_answers as answer on (answer.request_id, answer.vendor_id) = (asked.request_id, vendors.id)
-  left join tags on tags.tag_uid = asked.tag_uid
-  left join daily_spending as spending on (spending.tag_id, spending.local_day) = (tags.id, moment."localDay"::date)
-  left join vendor_blocks as block on (block.tag_id, block.vendor_id) = (tags.id, vendors.id)
-  order by asked.index`;
+    tags.id, account_id as "accountId", status, daily_limit_cents as "dailyLimitCents", pin_hash as "pinHash",
+    pin_fail_count as "pinFailCount", pin_locked_until as "pinLockedUntil",
+    coalesce(spent_cents, 0) as "spentTodayCents", vendor_blocks.tag_id is not null as "vendorBlocked"
+  from moment cross join (select row_number() over () as place, * from ${ASKED.table}) as asked
+  ${lookUp('terminals', 'key_hash = asked.key_hash and revoked_at is null')}
+  ${lookUp('vendors', 'id = terminals.vendor_id')}
+  ${lookUp('purchase_answers', 'request_id = asked.request_id and vendor_id = vendors.id')}
+  ${lookUp('tags', 'tag_uid = asked.tag_uid')}
+  ${lookUp('daily_spending', 'tag_id = tags.id and local_day = moment."localDay"::date')}
+  ${lookUp('vendor_blocks', 'tag_id = tags.id and vendor_id = vendors.id')}
+  order by asked.place`;
 
 type FactsRow = Moment & Omit<PurchaseFacts, 'purchase' | 'tag'> & (LinkedTag | { id: null });
 
 /** Begins the batch's database transaction, locks its accounts, and then reads all that the decisions need. */
-export async function lockAndRead(
-  { $client }: Queries,
-  clock: Clock,
-  batch: Purchase[],
-): Promise<BatchFacts> {
-  const [, locked, { rows }] = await Promise.all([
-    $client.query(BEGIN),
-    $client.query<LockedAccount>({
-      name: 'lock-accounts',
-      text: LOCK_ACCOUNTS,
-      values: [batch.map(({ tagUid }) => tagUid)],
-    }),
-    $client.query<FactsRow>({
-      name: 'read-facts',
-      text: READ_FACTS,
-      values: [clock.stoppedAt, ...ASKED.values(batch)],
-    }),
-  ]);
+export async function lockAndRead(db: Queries, clock: Clock, batch: Purchase[]): Promise<BatchFacts> {
+  const [keyHashes, requestIds, tagUids] = ASKED.values(batch);
+  const [, accounts, rows] = (await inOneRoundTrip(db, [
+    { text: BEGIN },
+    { name: 'lock-accounts', text: LOCK_ACCOUNTS, values: [tagUids] },
+    { name: 'read-facts', text: READ_FACTS, values: [clock.stoppedAt, keyHashes, requestIds, tagUids] },
+  ])) as [unknown, LockedAccount[], FactsRow[]];
+
   const tags = new Map<string, LinkedTag>();
   const purchases = batch.map((purchase, index): PurchaseFacts => {
-    const row = onlyRow(rows.slice(index, index + 1));
+    const row = rows[index] as FactsRow;
     if (row.id !== null && !tags.has(purchase.tagUid)) tags.set(purchase.tagUid, row);
     const { vendorId, participating, vendorBlocked, stored } = row;
     return {
@@ -124,7 +119,7 @@ export async function lockAndRead(
   const { now, localDay } = onlyRow(rows);
   return {
     moment: { now, localDay },
-    accounts: new Map(locked.rows.map((account) => [account.id, account])),
+    accounts: new Map(accounts.map((account) => [account.id, account])),
     purchases,
   };
 }

@@ -1,8 +1,9 @@
 import { pointsFor } from '@prepaid-tag/contract/money';
 import type { RefusalReason } from '@prepaid-tag/contract/problems';
 import type { PurchaseAnswer } from '@prepaid-tag/contract/terminal';
+import type pg from 'pg';
 import type { Context } from '../context';
-import type { Queries } from '../database/database';
+import { inOneRoundTrip } from '../database/round-trip';
 import { RowSet } from '../database/row-set';
 import type { Keyring } from '../keyring';
 import { Journal, type LockedAccount } from '../ledger/journal';
@@ -45,7 +46,7 @@ const STORE_ANSWERS = `insert into purchase_answers (${ANSWERS.names}) select * 
 
 const STORE_PINS = `
   update tags set pin_fail_count = given.pin_fail_count, pin_locked_until = given.pin_locked_until
-  from ${PINS.table} where tags.id = given.id`;
+  from ${PINS.table} where tags.id = given.id and tags.id = any ($1)`;
 
 /** Decides the purchases in turn, in one database transaction. It resolves only once that is on disk. */
 export function runBatch({ database, clock, keyring }: Context, purchases: Purchase[]): Promise<Outcome[]> {
@@ -53,7 +54,7 @@ export function runBatch({ database, clock, keyring }: Context, purchases: Purch
     const facts = await lockAndRead(db, clock, purchases);
     const batch = new Batch(facts, keyring);
     const outcomes = facts.purchases.map((purchase) => batch.answer(purchase));
-    await batch.commit(db);
+    await inOneRoundTrip(db, [...batch.statements(), { text: 'commit' }]);
     return outcomes;
   });
 }
@@ -89,16 +90,13 @@ class Batch {
     return replay(purchase, stored);
   }
 
-  /** All in one round trip. If a write fails, PostgreSQL turns the commit behind it into a rollback. */
-  async commit(db: Queries): Promise<void> {
-    const answers = ANSWERS.values([...this.#answers.values()]);
-    const pins = this.#changedPins.size > 0 && PINS.values([...this.#changedPins]);
-    await Promise.all([
-      this.#journal.write(db),
-      db.$client.query({ name: 'store-answers', text: STORE_ANSWERS, values: answers }),
-      pins && db.$client.query({ name: 'store-pins', text: STORE_PINS, values: pins }),
-      db.$client.query('commit'),
-    ]);
+  statements(): pg.QueryConfig[] {
+    const pins = [...this.#changedPins];
+    return [
+      ...this.#journal.statements(),
+      { name: 'store-answers', text: STORE_ANSWERS, values: ANSWERS.values([...this.#answers.values()]) },
+      ...(pins.length > 0 ? [{ name: 'store-pins', text: STORE_PINS, values: PINS.values(pins) }] : []),
+    ];
   }
 
   #decideAndBook(facts: PurchaseFacts, vendorId: string, tag: LinkedTag, account: LockedAccount): Decision {
