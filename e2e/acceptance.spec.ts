@@ -135,7 +135,7 @@ test('10. a top-up is pending until the bank confirms it', async ({ app, page, h
   await app.open(holder);
   await app.tap('Top up');
   await app.fill({ Amount: '50' });
-  await app.tap('Set up bank debit');
+  await app.tap('Next: set up bank debit');
   const { accountName, bsb, accountNumber } = BANK_DETAILS;
   await app.fill({ 'Account name': accountName, BSB: bsb, 'Account number': accountNumber });
   await page.getByRole('checkbox').click();

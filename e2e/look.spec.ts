@@ -84,6 +84,7 @@ for (const { colorScheme, width, height, name, limitCents } of LOOKS) {
       await server.addFault({ method: 'POST', path: `/tags/${tag.id}/status`, status: 500 });
       await app.tap('Block tag');
       await expect(app.text('Block not confirmed')).toBeVisible();
+      await expect(app.dialog).toBeHidden();
       await inspect(page, 'tag-unconfirmed');
 
       await app.tap('Back');

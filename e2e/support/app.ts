@@ -98,6 +98,7 @@ export class App {
   async block(): Promise<void> {
     await this.tap('Temporarily block');
     await this.tap('Block tag');
+    await expect(this.dialog).toBeHidden();
   }
 
   async cancel(typedName = 'Blue band'): Promise<void> {

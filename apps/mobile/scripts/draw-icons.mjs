@@ -6,8 +6,8 @@ const mark = JSON.parse(readFileSync(new URL('../src/theme/mark.json', import.me
 
 const ICONS = [
   { name: 'icon', pixels: 1024, margin: 0, ink: '#1A1A1A', ground: '#EF7725' },
-  { name: 'mark', pixels: 1024, margin: 12, ink: '#1A1A1A', ground: 'none' },
-  { name: 'notification', pixels: 96, margin: -7, ink: '#FFFFFF', ground: 'none' },
+  { name: 'mark', pixels: 1024, margin: 16, ink: '#1A1A1A', ground: 'none' },
+  { name: 'notification', pixels: 96, margin: -9, ink: '#FFFFFF', ground: 'none' },
 ];
 
 for (const { name, pixels, margin, ink, ground } of ICONS) {

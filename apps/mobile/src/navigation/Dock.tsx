@@ -61,7 +61,8 @@ export function Dock({ current }: { current: DockedRoute }): ReactNode {
   );
 
   return (
-    <View role="navigation" pointerEvents="box-none" style={[styles.dock, { bottom }]}>
+    <View role="navigation" style={[styles.dock, { bottom }]}>
+      <View style={[styles.skirt, { bottom: -bottom, height: bottom + RADIUS.card }]} />
       <View style={[useSurfaces().floating, styles.bar]} />
       {place('Home')}
       {place('History')}
@@ -85,6 +86,7 @@ export function Dock({ current }: { current: DockedRoute }): ReactNode {
 const useStyles = themed((palette) => ({
   // As tall as the raised button, since Android ignores a touch outside its parent.
   dock: {
+    pointerEvents: 'box-none',
     position: 'absolute',
     left: SPACE.md,
     right: SPACE.md,
@@ -92,6 +94,8 @@ const useStyles = themed((palette) => ({
     alignItems: 'flex-end',
     paddingHorizontal: SPACE.xs,
   },
+  // Keeps scrolling rows from showing in the gap beneath the bar.
+  skirt: { position: 'absolute', left: -SPACE.md, right: -SPACE.md, backgroundColor: palette.page },
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0, height: SIZE.dock, borderRadius: RADIUS.card },
   place: {
     flex: 1,

@@ -6,6 +6,7 @@ import { useAccountStore } from '@/features/account/application/account-store';
 import { SnapshotContext, useSnapshot } from '@/features/account/application/snapshot-context';
 import { useAccountSync } from '@/features/account/application/use-account-sync';
 import { useNotifications } from '@/features/notifications/application/use-notifications';
+import { useOpenedTransaction } from '@/features/transactions/application/opened-transaction';
 import { AddTagScreen } from '@/screens/AddTagScreen';
 import { ChangePinScreen } from '@/screens/ChangePinScreen';
 import { CloseAccountScreen } from '@/screens/CloseAccountScreen';
@@ -21,7 +22,6 @@ import { RefundScreen } from '@/screens/RefundScreen';
 import { TagDetailScreen } from '@/screens/TagDetailScreen';
 import { TopUpScreen } from '@/screens/TopUpScreen';
 import { VendorBlocksScreen } from '@/screens/VendorBlocksScreen';
-import { useOpenedTransaction } from '@/features/transactions/application/opened-transaction';
 import { usePalette } from '@/theme/palette';
 import type { Routes } from './routes';
 

@@ -6,8 +6,8 @@ import { Page } from '@/components/page/Page';
 import { NameAndLimitFields, PinFields } from '@/components/tags/TagFields';
 import { TagIdentityFields } from '@/components/tags/TagIdentityFields';
 import { isRefusal } from '@/core/api/failure';
-import { useForm } from '@/core/forms/use-form';
 import { showSuccess } from '@/core/toasts';
+import { useWriteForm } from '@/features/account/application/use-write-form';
 import { useSnapshot } from '@/features/account/application/snapshot-context';
 import { linkTag } from '@/features/tags/application/tag-writes';
 import { linkForm } from '@/features/tags/domain/tag-forms';
@@ -18,7 +18,7 @@ export function AddTagScreen({ navigation }: ScreenProps<'AddTag'>): ReactNode {
   const { tags } = useSnapshot().account;
   const [tagsAtStart] = useState(tags);
 
-  const form = useForm({
+  const form = useWriteForm({
     schema: linkForm,
     initialValues: { tagUid: '', code: '', name: '', dailyLimitCents: '', pin: '', pinAgain: '' },
     async save(link) {

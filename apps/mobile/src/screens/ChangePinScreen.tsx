@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/base/AppText';
-import { RootedNotice } from '@/components/home/DeviceNotices';
+import { RootedNotice } from '@/components/feedback/DeviceNotices';
 import { FormPage } from '@/components/page/FormPage';
 import { PinFields } from '@/components/tags/TagFields';
 import { useRooted } from '@/core/device/rooted';
-import { useForm } from '@/core/forms/use-form';
 import { showSuccess } from '@/core/toasts';
+import { useWriteForm } from '@/features/account/application/use-write-form';
 import { changePin } from '@/features/tags/application/tag-writes';
 import { useTag } from '@/features/tags/application/use-tag';
 import { newPinForm } from '@/features/tags/domain/tag-forms';
@@ -14,9 +14,10 @@ import { leaveIfShown, type ScreenProps } from '@/navigation/routes';
 export function ChangePinScreen({ navigation, route }: ScreenProps<'ChangePin'>): ReactNode {
   const tag = useTag(route.params.tagId);
   const rooted = useRooted();
-  const form = useForm({
+  const form = useWriteForm({
     schema: newPinForm,
     initialValues: { pin: '', pinAgain: '' },
+    disabled: rooted,
     async save({ pin }) {
       await changePin(tag, pin);
       showSuccess(`${tag.name} has a new PIN`);
@@ -25,7 +26,7 @@ export function ChangePinScreen({ navigation, route }: ScreenProps<'ChangePin'>)
   });
 
   return (
-    <FormPage title="Change PIN" form={form} submitLabel="Save PIN" disabled={rooted}>
+    <FormPage title="Change PIN" form={form} submitLabel="Save PIN">
       {rooted ? (
         <RootedNotice />
       ) : (

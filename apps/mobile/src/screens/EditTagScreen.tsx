@@ -2,8 +2,8 @@ import { formatCents } from '@prepaid-tag/contract/money';
 import type { ReactNode } from 'react';
 import { FormPage } from '@/components/page/FormPage';
 import { NameAndLimitFields } from '@/components/tags/TagFields';
-import { useForm } from '@/core/forms/use-form';
 import { showSuccess } from '@/core/toasts';
+import { useWriteForm } from '@/features/account/application/use-write-form';
 import { editTag } from '@/features/tags/application/tag-writes';
 import { useTag } from '@/features/tags/application/use-tag';
 import { nameAndLimitForm } from '@/features/tags/domain/tag-forms';
@@ -11,7 +11,7 @@ import { leaveIfShown, type ScreenProps } from '@/navigation/routes';
 
 export function EditTagScreen({ navigation, route }: ScreenProps<'EditTag'>): ReactNode {
   const tag = useTag(route.params.tagId);
-  const form = useForm({
+  const form = useWriteForm({
     schema: nameAndLimitForm,
     initialValues: { name: tag.name, dailyLimitCents: formatCents(tag.dailyLimitCents) },
     async save(edit) {

@@ -23,7 +23,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
       subject={items.length > 0 ? 'older transactions' : 'your transactions'}
       load={load}
       items={items}
-      header={<FilterBar filter={filter} onChange={setFilter} />}
+      toolbar={<FilterBar filter={filter} onChange={setFilter} />}
       renderRow={(transaction) => <TransactionRow transaction={transaction} />}
       empty={
         filtering ? (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { AccountLoadState } from '@/components/feedback/LoadState';
-import { NotificationsOffNotice, RootedNotice } from '@/components/home/DeviceNotices';
+import { NotificationsOffNotice, RootedNotice } from '@/components/feedback/DeviceNotices';
 import { HangingHeader } from '@/components/home/HangingHeader';
 import { CancelledTags, LiveTags } from '@/components/home/TagSections';
 import { WalletCard } from '@/components/home/WalletCard';

@@ -4,15 +4,15 @@ import { AppText } from '@/components/base/AppText';
 import { CheckField } from '@/components/inputs/CheckField';
 import { TextField } from '@/components/inputs/TextField';
 import { FormPage } from '@/components/page/FormPage';
-import { useForm } from '@/core/forms/use-form';
 import { showSuccess } from '@/core/toasts';
+import { useWriteForm } from '@/features/account/application/use-write-form';
 import { setUpMandate } from '@/features/banking/application/mandate';
 import { leaveIfShown, type ScreenProps } from '@/navigation/routes';
 
 const EMPTY = { accountName: '', bsb: '', accountNumber: '', accepted: false };
 
 export function MandateFormScreen({ navigation }: ScreenProps<'MandateForm'>): ReactNode {
-  const form = useForm({
+  const form = useWriteForm({
     schema: mandateSetup,
     initialValues: EMPTY,
     async save(setup) {

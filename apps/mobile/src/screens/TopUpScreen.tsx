@@ -1,101 +1,55 @@
-import { MAX_TOPUP_CENTS, MIN_TOPUP_CENTS } from '@prepaid-tag/contract/limits';
-import { formatAud, formatCents, parseAmount } from '@prepaid-tag/contract/money';
-import type { Transaction } from '@prepaid-tag/contract/transactions';
-import { useMutation } from '@tanstack/react-query';
+import { formatAud } from '@prepaid-tag/contract/money';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { BalanceSummary } from '@/components/banking/BalanceSummary';
 import { MandateRow } from '@/components/banking/MandateRow';
 import { PendingSection } from '@/components/banking/PendingSection';
-import { Button } from '@/components/base/Button';
-import { Chip } from '@/components/base/Chip';
-import { FailureNotice, Notice } from '@/components/feedback/Notice';
-import { AmountField } from '@/components/inputs/TextField';
+import { TopupAmount } from '@/components/banking/TopupAmount';
+import { Notice } from '@/components/feedback/Notice';
 import { FormPage } from '@/components/page/FormPage';
-import { Page } from '@/components/page/Page';
-import { explain } from '@/core/api/failure';
-import { useForm } from '@/core/forms/use-form';
 import { showSuccess } from '@/core/toasts';
-import { useOffline } from '@/features/account/application/account-store';
 import { useSnapshot } from '@/features/account/application/snapshot-context';
+import { useWriteForm } from '@/features/account/application/use-write-form';
 import { topUp, useOpenTopup } from '@/features/banking/application/open-requests';
 import { topupForm } from '@/features/banking/domain/banking-forms';
-import { BANK_DELAY } from '@/features/banking/domain/pending';
 import { leaveIfShown, type ScreenProps } from '@/navigation/routes';
-import { layout } from '@/theme/layout';
-
-const USUAL_CENTS = [2_000, 5_000, 10_000];
 
 export function TopUpScreen({ navigation }: ScreenProps<'TopUp'>): ReactNode {
   const { id, mandateId } = useSnapshot().account;
-  const offline = useOffline();
-  const { data: unanswered } = useOpenTopup(id);
+  const unanswered = useOpenTopup(id);
+  const needsMandate = !mandateId && !unanswered;
 
-  async function send(amountCents: number): Promise<void> {
-    const topup: Transaction = await topUp(id, amountCents);
-    // Any other state is announced by its own notification.
-    if (topup.status === 'pending') {
-      showSuccess(
-        `${formatAud(topup.amountCents)} is on its way`,
-        'Your balance rises when the bank confirms it.',
-      );
-    }
-    leaveIfShown(navigation);
-  }
-
-  const retry = useMutation({ mutationFn: send });
-  const form = useForm({
-    schema: topupForm,
+  const form = useWriteForm({
+    schema: topupForm(unanswered),
     initialValues: { amountCents: '' },
-    save: ({ amountCents }) =>
-      mandateId ? send(amountCents) : Promise.resolve(navigation.navigate('MandateForm')),
+    async save({ amountCents }) {
+      if (needsMandate) return navigation.navigate('MandateForm');
+      const topup = await topUp(id, amountCents);
+      // A repeat may be answered long after the bank has. The form then shows the failure.
+      if (topup.status === 'failed') return;
+      const amount = formatAud(topup.amountCents);
+      if (topup.status === 'approved') showSuccess(`${amount} is in your balance`);
+      else showSuccess(`${amount} is on its way`, 'Your balance rises when the bank confirms it.');
+      leaveIfShown(navigation);
+    },
   });
-  const amount = form.field('amountCents');
 
-  if (unanswered || retry.isPending) {
-    const cents = unanswered?.amountCents ?? retry.variables ?? 0;
-    return (
-      <Page
-        title="Top up"
-        footer={
-          <Button
-            label="Try again"
-            busy={retry.isPending}
-            disabled={offline}
-            onPress={() => retry.mutate(cents)}
-          />
-        }
-      >
-        <BalanceSummary />
+  const nextStep = needsMandate ? 'Next: set up bank debit' : 'Top up';
+  return (
+    <FormPage
+      title="Top up"
+      form={{ ...form, dirty: form.dirty && !unanswered }}
+      submitLabel={unanswered ? 'Try again' : nextStep}
+    >
+      <BalanceSummary />
+      {unanswered ? (
         <Notice
           tone="warning"
-          title={`Your top-up of ${formatAud(cents)} was not confirmed`}
+          title={`Your top-up of ${formatAud(unanswered.amountCents)} was not confirmed`}
           body="Try again to finish it. If it already went through, you will not be debited twice."
         />
-        <FailureNotice message={retry.error && explain(retry.error)} />
-        <PendingSection kind="topup" />
-      </Page>
-    );
-  }
-  return (
-    <FormPage title="Top up" form={form} submitLabel={mandateId ? 'Top up' : 'Set up bank debit'}>
-      <BalanceSummary />
-      <AmountField
-        label="Amount"
-        hint={`${formatCents(MIN_TOPUP_CENTS)} to ${formatCents(MAX_TOPUP_CENTS)}. A bank debit takes ${BANK_DELAY}.`}
-        field={amount}
-      />
-      <View style={layout.wrap}>
-        {USUAL_CENTS.map((cents) => (
-          <Chip
-            key={cents}
-            text={formatCents(cents)}
-            label={formatAud(cents)}
-            selected={parseAmount(amount.value) === cents}
-            onPress={() => amount.onChange(formatCents(cents))}
-          />
-        ))}
-      </View>
+      ) : (
+        <TopupAmount field={form.field('amountCents')} />
+      )}
       <MandateRow />
       <PendingSection kind="topup" />
     </FormPage>

@@ -24,13 +24,11 @@ export function VendorBlocksScreen({ route }: ScreenProps<'VendorBlocks'>): Reac
       subject="the vendors"
       load={load}
       items={matches}
+      toolbar={<SearchField label="Search vendors" value={search} onChangeText={setSearch} />}
       header={
-        <>
-          <AppText ink="quiet">
-            Switch a vendor on to block {tag.name} there. Each change saves at once.
-          </AppText>
-          <SearchField label="Search vendors" value={search} onChangeText={setSearch} />
-        </>
+        <AppText variant="caption" ink="quiet">
+          Switch a vendor on to block {tag.name} there. Each change saves at once.
+        </AppText>
       }
       renderRow={(vendor) => (
         <VendorBlockRow

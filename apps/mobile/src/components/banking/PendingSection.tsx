@@ -1,10 +1,10 @@
+import { formatAud } from '@prepaid-tag/contract/money';
 import type { ReactNode } from 'react';
 import { useSnapshot } from '@/features/account/application/snapshot-context';
+import { KIND_NAMES, kindOf, storyOf } from '@/features/transactions/domain/transaction-words';
 import { Section } from '../base/Section';
 import { Notice } from '../feedback/Notice';
 import { TransactionRow } from '../transactions/TransactionRow';
-import { KIND_NAMES, kindOf, storyOf } from '@/features/transactions/domain/transaction-words';
-import { formatAud } from '@prepaid-tag/contract/money';
 
 /** What is still with the bank, and a warning where the latest one failed. */
 export function PendingSection({ kind }: { kind: 'topup' | 'bankRefund' }): ReactNode {

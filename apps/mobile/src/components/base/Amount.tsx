@@ -1,12 +1,13 @@
 import { CURRENCY, formatCents } from '@prepaid-tag/contract/money';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 
 /** A screen's main figure. */
 export function Amount({ cents }: { cents: number }): ReactNode {
   return (
     <AppText variant="display" figures maxFontSizeMultiplier={1.3}>
-      <AppText variant="strong" ink="quiet" style={IN_LINE}>
+      <AppText variant="strong" ink="quiet" style={styles.currency}>
         {CURRENCY}
       </AppText>{' '}
       {formatCents(cents)}
@@ -15,4 +16,4 @@ export function Amount({ cents }: { cents: number }): ReactNode {
 }
 
 // On a phone, nested text would otherwise give the whole line its own smaller height.
-const IN_LINE = { lineHeight: undefined, letterSpacing: 0 };
+const styles = StyleSheet.create({ currency: { lineHeight: undefined, letterSpacing: 0 } });

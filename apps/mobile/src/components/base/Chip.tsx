@@ -32,7 +32,7 @@ const useStyles = themed((palette) => ({
   chip: {
     flexDirection: 'row',
     gap: 2,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     flexGrow: 1,
     maxWidth: '100%',
     borderRadius: RADIUS.pill,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 
 /** A number under its name. A screen reader reads the two as one. */
 export function Figure({ name, children }: { name: string; children: ReactNode }): ReactNode {
   return (
-    <View accessible role="group" style={SHRINK}>
+    <View accessible role="group" style={styles.figure}>
       <AppText variant="caption" ink="quiet">
         {name}
       </AppText>
@@ -14,4 +14,4 @@ export function Figure({ name, children }: { name: string; children: ReactNode }
   );
 }
 
-const SHRINK = { flexShrink: 1 };
+const styles = StyleSheet.create({ figure: { flexShrink: 1 } });

@@ -9,7 +9,7 @@ export function Mark({ size }: { size: number }): ReactNode {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={`0 0 ${mark.size} ${mark.size}`}>
-        <Rect width={mark.size} height={mark.size} rx={14} fill={accentFill} />
+        <Rect width={mark.size} height={mark.size} rx={mark.cornerRadius} fill={accentFill} />
         <Path
           d={mark.path}
           fill="none"

@@ -1,6 +1,6 @@
 import { formatAud } from '@prepaid-tag/contract/money';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useOffline } from '@/features/account/application/account-store';
 import { useSnapshot } from '@/features/account/application/snapshot-context';
 import { pendingCents } from '@/features/banking/domain/pending';
@@ -20,10 +20,14 @@ export function WalletCard({ onTopUp }: { onTopUp: () => void }): ReactNode {
   return (
     <View style={[useSurfaces().card, layout.tightStack]}>
       <View style={layout.ends}>
-        <Figure name="Balance">
-          <Amount cents={account.balanceCents} />
-        </Figure>
-        <Button compact label="Top up" disabled={useOffline()} onPress={onTopUp} />
+        <View style={styles.balance}>
+          <Figure name="Balance">
+            <Amount cents={account.balanceCents} />
+          </Figure>
+        </View>
+        <View style={styles.action}>
+          <Button compact label="Top up" disabled={useOffline()} onPress={onTopUp} />
+        </View>
       </View>
       <View style={layout.ends}>
         <View style={layout.tightRow}>
@@ -39,3 +43,6 @@ export function WalletCard({ onTopUp }: { onTopUp: () => void }): ReactNode {
     </View>
   );
 }
+
+// Beside the balance the button keeps its own width. On a line of its own it fills the line.
+const styles = StyleSheet.create({ balance: { flexGrow: 1_000, flexShrink: 1 }, action: { flexGrow: 1 } });

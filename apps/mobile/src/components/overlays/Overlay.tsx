@@ -26,7 +26,7 @@ export function Overlay({ label, place, onClose, children }: OverlayProps): Reac
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: scrim }]}>
-        <View style={[layout.fill, { justifyContent: place, paddingTop }]}>
+        <View collapsable={false} style={[layout.fill, { justifyContent: place, paddingTop }]}>
           {children}
           {/* After the content, so that the focus starts there, and drawn beneath it. */}
           <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />

@@ -1,7 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import type { FormStatus } from '@/core/forms/use-form';
-import { useOffline } from '@/features/account/application/account-store';
 import { SPACE } from '@/theme/metrics';
 import { Button } from '../base/Button';
 import { FailureNotice } from '../feedback/Notice';
@@ -12,26 +11,19 @@ interface FormPageProps {
   title: string;
   form: FormStatus;
   submitLabel: string;
-  disabled?: boolean;
   children: ReactNode;
 }
 
-/** A page with one button. It asks before typed text is lost, and cannot be sent offline. */
-export function FormPage({ title, form, submitLabel, disabled, children }: FormPageProps): ReactNode {
+/** A page with one button. It asks before typed text is lost. */
+export function FormPage({ title, form, submitLabel, children }: FormPageProps): ReactNode {
   const navigation = useNavigation();
-  const offline = useOffline();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(form.dirty && !form.submitting, ({ data }) => setLeaving(data.action));
 
   const footer = (
     <>
       <FailureNotice message={form.failure} />
-      <Button
-        label={submitLabel}
-        onPress={form.submit}
-        busy={form.submitting}
-        disabled={disabled || offline}
-      />
+      <Button label={submitLabel} onPress={form.submit} busy={form.submitting} disabled={form.disabled} />
     </>
   );
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { layout } from '@/theme/layout';
 import { SPACE } from '@/theme/metrics';
 import { type Load, LoadState } from '../feedback/LoadState';
@@ -20,19 +20,22 @@ interface ListPageProps<Item> {
   load: PagedLoad;
   items: Item[];
   renderRow: (item: Item) => ReactElement;
-  header: ReactNode;
+  /** Stays in view above the list. */
+  toolbar?: ReactNode;
+  header?: ReactNode;
   empty: ReactNode;
 }
 
 /** A page whose rows are drawn, and further pages fetched, only as they come near the screen. */
 export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>): ReactNode {
-  const { title, subject, load, items, renderRow, header, empty } = props;
+  const { title, subject, load, items, renderRow, toolbar, header, empty } = props;
   const complete = load.data !== undefined && !load.hasNextPage;
   const loadMore = (): unknown => load.fetchNextPage?.();
   const retry = load.isFetchNextPageError ? loadMore : load.refetch;
 
   return (
     <PageFrame title={title}>
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       <FlatList
         {...usePageScroll(SPACE.sm)}
         data={items}
@@ -40,7 +43,7 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
         initialNumToRender={12}
         windowSize={7}
         onEndReached={() => load.hasNextPage && !load.isFetching && !load.isError && loadMore()}
-        ListHeaderComponent={<View style={[layout.stack, HEADER_SPACE]}>{header}</View>}
+        ListHeaderComponent={header ? <View style={layout.stack}>{header}</View> : null}
         ListFooterComponent={
           <>
             {complete && items.length === 0 && empty}
@@ -52,4 +55,6 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
   );
 }
 
-const HEADER_SPACE = { marginBottom: SPACE.xs };
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.xs, marginBottom: SPACE.xs },
+});

@@ -11,6 +11,8 @@ import { AppText } from '../base/AppText';
 import { IconButton } from '../base/IconButton';
 import { ConnectionBanner } from '../feedback/ConnectionBanner';
 
+const LONG_TITLE = 20;
+
 export interface PageFrameProps {
   /** Text for the usual title bar, or a header of the screen's own. */
   title: ReactNode;
@@ -22,7 +24,9 @@ export interface PageFrameProps {
 
 export function PageFrame({ title, aside, footer, children }: PageFrameProps): ReactNode {
   const navigation = useNavigation();
-  const { name } = useRoute();
+  const { name, params } = useRoute();
+  // A docked screen that was opened for one tag leads back to that tag.
+  const canGoBack = !isDocked(name) || params !== undefined;
   const insets = useSafeAreaInsets();
 
   return (
@@ -30,10 +34,13 @@ export function PageFrame({ title, aside, footer, children }: PageFrameProps): R
       <View role="main" style={[layout.fill, layout.column]}>
         {typeof title === 'string' ? (
           <View style={[layout.row, styles.bar, { marginTop: insets.top }]}>
-            {!isDocked(name) && (
-              <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
-            )}
-            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3} style={layout.fill}>
+            {canGoBack && <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
+            <AppText
+              role="heading"
+              variant={title.length > LONG_TITLE ? 'strong' : 'title'}
+              maxFontSizeMultiplier={1.3}
+              style={layout.fill}
+            >
               {title}
             </AppText>
             {aside}

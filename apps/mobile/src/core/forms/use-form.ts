@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { explain } from '../api/failure';
 
-type Fields = Record<string, string | boolean>;
+export type Fields = Record<string, string | boolean>;
 
 export interface FieldBinding<Value> {
   value: Value;
@@ -19,6 +19,7 @@ export interface FieldBinding<Value> {
 export interface FormStatus {
   dirty: boolean;
   submitting: boolean;
+  disabled: boolean;
   /** A failure that belongs to no one field. */
   failure: string | null;
   submit: () => void;
@@ -28,9 +29,10 @@ export interface Form<Values extends Fields> extends FormStatus {
   field: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
 }
 
-interface FormOptions<Values extends Fields, Parsed> {
+export interface FormOptions<Values extends Fields, Parsed> {
   schema: z.ZodType<Parsed>;
   initialValues: Values;
+  disabled?: boolean;
   save: (parsed: Parsed) => Promise<void>;
   /** The field beside which a failure of `save` is shown. */
   fieldToBlame?: (error: unknown, values: Values) => keyof Values | null;
@@ -45,6 +47,7 @@ interface Setback<Values> {
 export function useForm<Values extends Fields, Parsed>({
   schema,
   initialValues,
+  disabled = false,
   save,
   fieldToBlame,
 }: FormOptions<Values, Parsed>): Form<Values> {
@@ -66,7 +69,7 @@ export function useForm<Values extends Fields, Parsed>({
   const issueOf = (name: string): string | undefined => issues.find(({ path }) => path[0] === name)?.message;
 
   async function submit(): Promise<void> {
-    if (saving.current) return;
+    if (disabled || saving.current) return;
     const names = Object.keys(initialValues);
     const firstInvalid = names.find(issueOf);
     if (firstInvalid) {
@@ -81,6 +84,7 @@ export function useForm<Values extends Fields, Parsed>({
   }
 
   return {
+    disabled,
     dirty: formik.dirty,
     submitting: formik.isSubmitting,
     failure: setback?.field === null ? setback.message : null,

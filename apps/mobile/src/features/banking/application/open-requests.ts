@@ -2,7 +2,7 @@ import { type TopupRequest, topupRequest } from '@prepaid-tag/contract/banking';
 import { requestId } from '@prepaid-tag/contract/fields';
 import type { Transaction } from '@prepaid-tag/contract/transactions';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { isRefusal } from '@/core/api/failure';
 import { queryClient } from '@/core/api/query-client';
@@ -47,16 +47,14 @@ export async function topUp(accountId: string, amountCents: number): Promise<Tra
   try {
     return await sendUntilAnswered(openTopup(accountId), { requestId: randomUUID(), amountCents }, postTopup);
   } finally {
-    await queryClient.invalidateQueries({ queryKey: OPEN_TOPUP_KEY });
+    queryClient.setQueryData(OPEN_TOPUP_KEY, await openTopup(accountId).read());
   }
 }
 
-export function useOpenTopup(accountId: string): UseQueryResult<TopupRequest | null> {
-  return useQuery({
-    queryKey: OPEN_TOPUP_KEY,
-    queryFn: () => openTopup(accountId).read(),
-    staleTime: Infinity,
-  });
+/** The top-up that was left without an answer. One that is still in flight is not reported. */
+export function useOpenTopup(accountId: string): TopupRequest | null {
+  const queryFn = (): Promise<TopupRequest | null> => openTopup(accountId).read();
+  return useQuery({ queryKey: OPEN_TOPUP_KEY, queryFn, staleTime: 'static' }).data ?? null;
 }
 
 export function requestRefund(accountId: string): Promise<Transaction> {

@@ -60,18 +60,11 @@ export async function requestStatus(tag: Tag, wanted: TagStatus): Promise<void> 
     // Normally that has settled the request. It is still open where a later change overtook the answer.
     progress = { phase: 'refused', reason: 'This tag was changed from somewhere else straight afterwards.' };
   } catch (error) {
-    if (failedAs(error, 'signed_out')) return warnAtSignIn(wanted);
+    if (failedAs(error, 'signed_out')) return;
     progress = isRefusal(error) ? { phase: 'refused', reason: explain(error) } : { phase: 'unconfirmed' };
     void refreshAccount();
   }
   if (isStillOpen()) useStatusRequests.setState({ [tag.id]: { ...request, ...progress } });
-}
-
-function warnAtSignIn(wanted: TagStatus): void {
-  if (useSessionStore.getState().farewell !== EXPIRED_WORDS) return;
-  endSession(
-    `Your sign-in has expired, so the tag was not ${STATUS_WORDS[wanted].done}. Sign in and try again.`,
-  );
 }
 
 // The one place that calls a request done: when the server's word on the tag, by answer or by reload, shows it.
@@ -85,4 +78,13 @@ useAccountStore.subscribe(() => {
   }
 });
 
-onSessionEnd(() => useStatusRequests.setState({}, true));
+// A holder who is thrown out in the middle of a block must not walk away thinking that it worked.
+onSessionEnd(() => {
+  const open = Object.values(useStatusRequests.getState()).find(Boolean);
+  useStatusRequests.setState({}, true);
+  if (!open || useSessionStore.getState().farewell !== EXPIRED_WORDS) return;
+  const noun = STATUS_WORDS[open.wanted].noun.toLowerCase();
+  endSession(
+    `Your sign-in expired before the ${noun} was confirmed. Sign in and check the tag: it may still work.`,
+  );
+});

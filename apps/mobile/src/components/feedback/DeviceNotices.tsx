@@ -4,7 +4,7 @@ import {
   openNotificationSettings,
   usePermission,
 } from '@/features/notifications/application/permission-store';
-import { Notice } from '../feedback/Notice';
+import { Notice } from './Notice';
 
 export function RootedNotice(): ReactNode {
   return (
