@@ -292,6 +292,7 @@ CREATE INDEX "bank_items_file_id_index" ON "bank_items" USING btree ("file_id");
 CREATE INDEX "bank_items_pending" ON "bank_items" USING btree ("due_at") WHERE "bank_items"."outcome" is null;--> statement-breakpoint
 CREATE INDEX "points_entries_history" ON "points_entries" USING btree ("account_id","id","vendor_id","points");--> statement-breakpoint
 CREATE INDEX "transactions_history" ON "transactions" USING btree ("account_id","position","tag_id","vendor_id","local_day","type","status");--> statement-breakpoint
+CREATE INDEX "transactions_pending" ON "transactions" USING btree ("account_id","position") WHERE "transactions"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "transactions_sales" ON "transactions" USING btree ("vendor_id","local_day","position") WHERE "transactions"."status" = 'approved';--> statement-breakpoint
 CREATE INDEX "vendor_refunds_purchase_id_index" ON "vendor_refunds" USING btree ("purchase_id");--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint

@@ -4,7 +4,7 @@ import staticFiles from '@fastify/static';
 import swaggerUi from '@fastify/swagger-ui';
 import { WEB_REDIRECT_PATH } from '@prepaid-tag/contract/accounts';
 import { z } from 'zod';
-import { PAGES_DIR, WEB_APP_DIR } from '../paths';
+import { FONTS_DIR, PAGES_DIR, WEB_APP_DIR } from '../paths';
 import { isLoopback } from '../service/settings';
 import { sendPage } from './pages';
 import { QUICK_ANSWER, type Routes } from './site';
@@ -25,8 +25,13 @@ export const publicRoutes: Routes = async (app, { site }) => {
   );
 
   app.get('/openapi.json', async () => app.swagger());
-  await app.register(swaggerUi, { routePrefix: '/docs', theme: { title: 'Prepaid Tag API' } });
+  await app.register(swaggerUi, {
+    routePrefix: '/docs',
+    uiConfig: { layout: 'BaseLayout' },
+    theme: { title: 'Prepaid Tag API' },
+  });
 
+  await app.register(staticFiles, { root: FONTS_DIR, prefix: '/pages/fonts/', decorateReply: false });
   await app.register(staticFiles, {
     root: join(PAGES_DIR, 'public'),
     prefix: '/pages/',

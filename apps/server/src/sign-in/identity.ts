@@ -2,9 +2,11 @@ import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@prepaid-tag/contract/
 import type { ResetLink } from '@prepaid-tag/contract/operator';
 import { drizzleAdapter } from 'better-auth/adapters/drizzle';
 import { isAPIError } from 'better-auth/api';
+import { hashPassword, verifyPassword } from 'better-auth/crypto';
 import { betterAuth } from 'better-auth/minimal';
 import { bearer } from 'better-auth/plugins/bearer';
 import { eq } from 'drizzle-orm';
+import limitConcurrency from 'p-limit';
 import type { Context } from '../context';
 import { credentials, sessions, users, verifications } from '../database/schema/sign-in';
 import { hashToken, randomToken } from '../keyring';
@@ -15,6 +17,9 @@ import { countAttempt, forgiveAttempt, type AttemptLimit } from './failed-attemp
 const SESSION_SECONDS = 30 * 24 * 3600;
 const RESET_LINK_MS = 3600_000;
 const FAILED_SIGN_INS: AttemptLimit = { attempts: 10, windowMinutes: 15 };
+
+// Tokens are checked on the same four threads. One stays free, so that a rush of sign-ins cannot delay a block.
+const onHashingThread = limitConcurrency(3);
 
 export interface Credentials {
   email: string;
@@ -42,6 +47,10 @@ function createAuth({ database, keyring }: Context) {
       minPasswordLength: MIN_PASSWORD_LENGTH,
       maxPasswordLength: MAX_PASSWORD_LENGTH,
       revokeSessionsOnPasswordReset: true,
+      password: {
+        hash: (password) => onHashingThread(hashPassword, password),
+        verify: (attempt) => onHashingThread(verifyPassword, attempt),
+      },
     },
     session: { expiresIn: SESSION_SECONDS, updateAge: 60 },
     // Without the signature, a token read from the database would be enough to sign in.

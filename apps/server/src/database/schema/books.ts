@@ -50,6 +50,9 @@ export const transactions = pgTable(
       table.type,
       table.status,
     ),
+    index('transactions_pending')
+      .on(table.accountId, table.position)
+      .where(sql`${table.status} = 'pending'`),
     index('transactions_sales')
       .on(table.vendorId, table.localDay, table.position)
       .where(sql`${table.status} = 'approved'`),
