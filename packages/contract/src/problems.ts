@@ -23,8 +23,18 @@ export const REFUSALS = {
   topup_pending: [409, 'Wait for the pending top-up to finish before deleting the account.'],
   already_settled: [409, 'The bank has already settled this item with another outcome.'],
   not_confirmed: [409, 'Only a confirmed top-up can be returned.'],
+  exceeds_owed: [409, 'That is more than is owed to this vendor.'],
+  bank_not_set_up: [
+    409,
+    "Start the server with the operator's bank settings (BANK_CODE and the others) first.",
+  ],
+  nothing_to_export: [409, 'Nothing is waiting to be sent to the bank.'],
   email_taken: [409, 'There is already an account with this email. Sign in instead.'],
   link_expired: [410, 'This link was already used or has expired. Ask for a new one.'],
+  file_erased: [
+    410,
+    'This file cannot be written again: an account in it was deleted, with its bank details.',
+  ],
   too_large: [413, 'The request is too large.'],
   unsupported_media_type: [415, 'The request has a content type that this call does not take.'],
   too_many_attempts: [429, 'Too many attempts. Try again later.'],

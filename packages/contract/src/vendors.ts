@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, lineOfText } from './fields';
+import { id, instant, lineOfText } from './fields';
 
 export const listedVendor = z.object({ id, name: z.string(), category: z.string() });
 export type ListedVendor = z.output<typeof listedVendor>;
@@ -22,3 +22,15 @@ export const issuedTerminal = z.object({
   key: z.string().describe('Shown once, and stored only as a hash'),
 });
 export type IssuedTerminal = z.output<typeof issuedTerminal>;
+
+export const terminal = z.object({
+  id,
+  name: z.string(),
+  vendorId: id,
+  vendorName: z.string(),
+  createdAt: instant,
+  revokedAt: instant.nullable(),
+});
+export type Terminal = z.output<typeof terminal>;
+
+export const terminalList = z.object({ items: z.array(terminal) });

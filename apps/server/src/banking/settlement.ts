@@ -32,6 +32,18 @@ export async function settle(
   return readTransaction(queries, accountId, transactionId);
 }
 
+export async function settleByReference(
+  context: Context,
+  reference: string,
+  outcome: BankOutcome,
+): Promise<Transaction> {
+  const [item] = await context.database.queries
+    .select()
+    .from(bankItems)
+    .where(eq(bankItems.reference, reference));
+  return settle(context, found(item, 'bank reference').transactionId, outcome);
+}
+
 /** The simulated bank. It works from due rows, so a restart strands none. Resolves to true where more are due. */
 export async function settleDueItems(context: Context): Promise<boolean> {
   const due = await context.database.queries
@@ -72,10 +84,25 @@ async function applyOutcome(
       .where(eq(transactions.id, item.transactionId))
       .returning(),
   );
+  const shortfallCents = bookOutcome({ account, journal }, settled, outcome);
+
+  const isPaidToDeletedAccount = account.deletedAt !== null && outcome === 'confirmed';
+  await db
+    .update(bankItems)
+    .set({ outcome, shortfallCents, sealedDetails: isPaidToDeletedAccount ? null : item.sealedDetails })
+    .where(eq(bankItems.transactionId, item.transactionId));
+}
+
+/** Moves the money that an outcome calls for and notifies the holder. Returns the shortfall. */
+export function bookOutcome(
+  { account, journal }: Pick<AccountScope, 'account' | 'journal'>,
+  settled: typeof transactions.$inferSelect,
+  outcome: BankOutcome,
+): number {
   const { amountCents } = settled;
   const shortfallCents = outcome === 'returned' ? Math.max(0, amountCents - account.balanceCents) : 0;
 
-  if (item.kind === 'refund') {
+  if (settled.type === 'refund') {
     journal.move(
       account,
       settled,
@@ -90,10 +117,5 @@ async function applyOutcome(
     journal.move(account, settled, 'shortfall', 'bank', shortfallCents);
   }
   journal.notify(account, settled);
-
-  const isPaidToDeletedAccount = account.deletedAt !== null && outcome === 'confirmed';
-  await db
-    .update(bankItems)
-    .set({ outcome, shortfallCents, sealedDetails: isPaidToDeletedAccount ? null : item.sealedDetails })
-    .where(eq(bankItems.transactionId, item.transactionId));
+  return shortfallCents;
 }

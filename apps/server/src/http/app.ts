@@ -4,17 +4,20 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { accountRoutes } from '../accounts/routes';
+import { bankFileRoutes } from '../banking/operator-routes';
 import { bankEventRoutes, bankingRoutes } from '../banking/routes';
 import { eventRoutes } from '../events/routes';
 import { addFakeControls } from '../fake/routes';
 import { historyRoutes } from '../history/routes';
 import { auditRoutes } from '../ledger/routes';
+import { supportRoutes } from '../operator/routes';
 import { afterSaleRoutes, authorizeRoutes } from '../purchases/routes';
 import { Refusal } from '../refusal';
 import { signInPageRoutes } from '../sign-in/page-routes';
 import { resetLinkRoutes, sessionRoutes, signOutRoutes } from '../sign-in/routes';
 import { stockRoutes } from '../stock/routes';
 import { tagRoutes } from '../tags/routes';
+import { payoutRoutes } from '../vendors/payout-routes';
 import { vendorAdminRoutes, vendorListRoutes } from '../vendors/routes';
 import { guarded } from './guards';
 import { loggingOptions } from './logging';
@@ -32,7 +35,16 @@ const HOLDER_ROUTES = [
   bankingRoutes,
   eventRoutes,
 ];
-const OPERATOR_ROUTES = [vendorAdminRoutes, stockRoutes, bankEventRoutes, resetLinkRoutes, auditRoutes];
+const OPERATOR_ROUTES = [
+  vendorAdminRoutes,
+  payoutRoutes,
+  stockRoutes,
+  bankEventRoutes,
+  bankFileRoutes,
+  supportRoutes,
+  resetLinkRoutes,
+  auditRoutes,
+];
 
 export async function buildApp(
   site: Site,

@@ -1,6 +1,7 @@
 import { isIP, isIPv6 } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { originatorVariables, type Originator } from '../banking/originator';
 import type { Mode } from '../context';
 import { StartRefusal } from '../refusal';
 
@@ -18,6 +19,8 @@ export interface Settings {
   redirectUris: string[];
   supportContact: string;
   logLevel: string;
+  /** Unset, no bank file can be made. */
+  originator?: Originator;
 }
 
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
@@ -75,6 +78,7 @@ export function parseVariables<T>(schema: z.ZodType<T>, variables: NodeJS.Proces
 
 export function readSettings(mode: Mode, variables: NodeJS.ProcessEnv): Settings {
   const env = parseVariables(environment, variables);
+  const hasBank = Object.keys(originatorVariables.in.shape).some((name) => variables[name]?.trim());
   return {
     mode,
     host: env.HOST,
@@ -88,6 +92,7 @@ export function readSettings(mode: Mode, variables: NodeJS.ProcessEnv): Settings
     redirectUris: env.REDIRECT_URIS,
     supportContact: env.SUPPORT_CONTACT,
     logLevel: env.LOG_LEVEL,
+    originator: hasBank ? parseVariables(originatorVariables, variables) : undefined,
   };
 }
 

@@ -2,13 +2,14 @@ import {
   issuedTerminal,
   newTerminal,
   newVendor,
+  terminalList,
   vendor,
   vendorEdit,
   vendorList,
 } from '@prepaid-tag/contract/vendors';
 import { z } from 'zod';
 import { BY_ID, NO_CONTENT, type Routes } from '../http/site';
-import { issueTerminal, revokeTerminal } from './terminals';
+import { issueTerminal, listTerminals, revokeTerminal } from './terminals';
 import { addVendor, editVendor, listParticipating, listVendors } from './vendors';
 
 export const vendorListRoutes: Routes = async (app, { site: { context } }) => {
@@ -54,6 +55,12 @@ export const vendorAdminRoutes: Routes = async (app, { site }) => {
     },
     async ({ params, body }, reply) =>
       reply.code(201).send(await issueTerminal(database, params.id, body.name)),
+  );
+
+  app.get(
+    '/terminals',
+    { schema: { summary: 'All terminals, revoked ones included', response: { 200: terminalList } } },
+    async () => ({ items: await listTerminals(database.queries) }),
   );
 
   app.delete(

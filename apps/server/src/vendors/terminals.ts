@@ -1,12 +1,28 @@
-import type { IssuedTerminal } from '@prepaid-tag/contract/vendors';
+import type { IssuedTerminal, Terminal } from '@prepaid-tag/contract/vendors';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Database, Queries } from '../database/database';
 import { hasId, onlyRow } from '../database/rows';
-import { terminals } from '../database/schema/vendors';
+import { terminals, vendors } from '../database/schema/vendors';
 import { hashToken, randomToken } from '../keyring';
 import { recordAction } from '../operator/action-log';
 import { found, Refusal } from '../refusal';
 import { readVendor } from './vendors';
+
+export async function listTerminals(db: Queries): Promise<Terminal[]> {
+  const rows = await db
+    .select({ terminal: terminals, vendorName: vendors.name })
+    .from(terminals)
+    .innerJoin(vendors, eq(vendors.id, terminals.vendorId))
+    .orderBy(vendors.name, terminals.createdAt);
+  return rows.map(({ terminal: { id, name, vendorId, createdAt, revokedAt }, vendorName }) => ({
+    id,
+    name,
+    vendorId,
+    vendorName,
+    createdAt: createdAt.toISOString(),
+    revokedAt: revokedAt?.toISOString() ?? null,
+  }));
+}
 
 export function issueTerminal(database: Database, vendorId: string, name: string): Promise<IssuedTerminal> {
   const key = `till_${randomToken()}`;
