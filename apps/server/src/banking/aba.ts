@@ -70,7 +70,11 @@ export function writeAba({ id, kind, originator, localDay }: AbaHeading, entries
     digits(entries.length + 1, 6),
     blank(40),
   ];
-  return [header, ...entries.map((entry) => detail(entry, code)), detail(balancing, balancingCode), trailer]
+  // The Commonwealth Bank asks for this order. The sort is stable, so the bytes stay the same.
+  const sorted = entries.toSorted(
+    (a, b) => Number(a.bsb) - Number(b.bsb) || Number(a.accountNumber) - Number(b.accountNumber),
+  );
+  return [header, ...sorted.map((entry) => detail(entry, code)), detail(balancing, balancingCode), trailer]
     .map(toRecord)
     .join('');
 }
