@@ -15,6 +15,8 @@ test.beforeEach(async ({ app, holder, tag }) => {
 test('declining the confirmation changes nothing', async ({ app, holder, tag }) => {
   await app.tap('Temporarily block');
   await app.tap('Not now');
+  await app.tap('Temporarily block');
+  await app.page.mouse.click(5, 5);
   await app.tap('Cancel tag');
   await app.tap('Keep tag');
 
@@ -88,6 +90,7 @@ test('the second tap of a double tap neither repeats the block nor lands on Unbl
   await page.clock.pauseAt(Date.now() + 60_000);
   await app.button('Block tag').dblclick();
   await expect(app.text('Blocked')).toBeVisible();
+  await expect(app.dialog).toBeVisible();
   await page.mouse.click(beneath.x + beneath.width / 2, beneath.y + beneath.height / 2);
   await page.clock.resume();
 

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { WEB_BUILD } from './support/build-web-app';
+import { WEB_BUILD } from '../scripts/checkout.js';
 import { expect, test } from './support/fixtures';
 import { inspect } from './support/quality';
 

@@ -82,3 +82,21 @@ test('a vendor’s switch moves only when it is saved', async ({ app, page, serv
   await app.setOffline(true);
   await expect(toggle).toBeDisabled();
 });
+
+test('a save that fails after its screen was left is still reported', async ({
+  app,
+  page,
+  server,
+  tag,
+  canteen,
+}) => {
+  const path = `/tags/${tag.id}/blocks/${canteen.vendorId}`;
+  await server.addFault({ method: 'PUT', path, status: 500 });
+  const release = await app.holdRequests(`**${path}`);
+  await app.tap('Vendor blocks');
+  await page.getByRole('switch', { name: 'Block Canteen A' }).click();
+  await app.tap('Back');
+  release();
+
+  await expect(app.text('Your last change was not confirmed')).toBeVisible();
+});

@@ -102,3 +102,16 @@ test('the mandate can be viewed, replaced and cancelled', async ({ app, page, ho
   await expect(app.row('Bank debit, Not set up')).toBeVisible();
   expect((await holder.account()).mandateId).toBeNull();
 });
+
+test('a mandate that cannot be loaded can be tried again', async ({ app, holder, server }) => {
+  await holder.setUpMandate();
+  await server.addFault({ method: 'GET', path: '/mandate', status: 500 });
+  await app.open(holder);
+  await app.tap('Top up');
+  await app.row('Bank debit, Set up').click();
+  await expect(app.text('Could not load your mandate')).toBeVisible();
+
+  await server.clearFaults();
+  await app.tap('Try again');
+  await expect(app.text('Ending 678')).toBeVisible();
+});

@@ -3,13 +3,13 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout } from 'node:timers/promises';
-import { ROOT } from './build-web-app';
+import { ROOT } from '../../scripts/checkout.js';
 
 const FIRST_PORT = Number(process.env.E2E_PORT ?? 4100);
 const PORTS_PER_WORKER = 10;
 const START_MS = 90_000;
 
-export interface Fault {
+interface Fault {
   method: string;
   path: string;
   /** Until the faults are cleared, by default: a browser itself resends a request whose connection was dropped. */

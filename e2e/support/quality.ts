@@ -26,18 +26,19 @@ function findLayoutFaults(smallestTarget: number): string[] {
   return faults;
 }
 
+async function findFaults(page: Page): Promise<string[]> {
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const serious = (await axe.analyze()).violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  return [...serious, ...(await page.evaluate(findLayoutFaults, SMALLEST_TARGET))];
+}
+
 /** Checks what is on screen with axe and for its layout. With SCREENSHOTS set, it also saves a picture there. */
 export async function inspect(page: Page, name: string): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-
-  expect.soft([...serious, ...(await page.evaluate(findLayoutFaults, SMALLEST_TARGET))], name).toEqual([]);
+  // Polled, because a toast has too little contrast while it fades.
+  await expect.poll(() => findFaults(page), { message: name, timeout: 30_000 }).toEqual([]);
 
   if (process.env.SCREENSHOTS) {
     const dark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);

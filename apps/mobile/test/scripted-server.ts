@@ -12,7 +12,7 @@ export function refusal(reason: RefusalReason): Reply {
   return { status, data: { type: 'about:blank', title: reason, status, reason, detail } };
 }
 
-export interface OpenStream {
+interface OpenStream {
   lastEventId: string;
   signal: AbortSignal;
   write(text: string): void;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { layout } from '@/theme/layout';
 import { AppText } from '../base/AppText';
 
-export interface FieldWords {
+interface FieldWords {
   label?: string;
   hint?: string;
   error?: string;

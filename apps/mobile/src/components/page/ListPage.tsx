@@ -43,7 +43,7 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
         initialNumToRender={12}
         windowSize={7}
         onEndReached={() => load.hasNextPage && !load.isFetching && !load.isError && loadMore()}
-        ListHeaderComponent={header ? <View style={layout.stack}>{header}</View> : null}
+        ListHeaderComponent={header ? <View style={[layout.stack, styles.header]}>{header}</View> : null}
         ListFooterComponent={
           <>
             {complete && items.length === 0 && empty}
@@ -56,5 +56,6 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
 }
 
 const styles = StyleSheet.create({
+  header: { marginBottom: SPACE.xs },
   toolbar: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.xs, marginBottom: SPACE.xs },
 });

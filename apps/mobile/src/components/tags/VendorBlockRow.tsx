@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { explain } from '@/core/api/failure';
+import { useLateFailure } from '@/core/use-late-failure';
 import { setVendorBlock } from '@/features/tags/application/tag-writes';
 import { layout } from '@/theme/layout';
 import { useSurfaces } from '@/theme/surfaces';
@@ -29,6 +30,7 @@ export const VendorBlockRow = memo(function VendorBlockRow({
   const { row } = useSurfaces();
   const { mutate, isPending, error, variables } = useMutation({
     mutationFn: (wanted: boolean) => setVendorBlock(tagId, vendor.id, wanted),
+    onError: useLateFailure(),
   });
   // After a lost reply, the reload may show that it was saved after all.
   const unsaved = error !== null && variables !== blocked;

@@ -4,7 +4,7 @@ import type { RefusalReason } from '@prepaid-tag/contract/problems';
 export class ExplainedError extends Error {}
 
 /** After `refused`, nothing was changed. After `no_answer` or `server_fault`, a write may or may not have happened. */
-export type FailureKind = 'refused' | 'signed_out' | 'no_answer' | 'server_fault';
+type FailureKind = 'refused' | 'signed_out' | 'no_answer' | 'server_fault';
 
 export class CallFailure extends ExplainedError {
   constructor(

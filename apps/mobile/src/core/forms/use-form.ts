@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { explain } from '../api/failure';
+import { useLateFailure } from '../use-late-failure';
 
 export type Fields = Record<string, string | boolean>;
 
@@ -53,6 +54,7 @@ export function useForm<Values extends Fields, Parsed>({
 }: FormOptions<Values, Parsed>): Form<Values> {
   const [setback, setSetback] = useState<Setback<Values> | null>(null);
   const saving = useRef(false);
+  const reportIfGone = useLateFailure();
 
   const formik = useFormik<Values>({
     initialValues,
@@ -61,6 +63,7 @@ export function useForm<Values extends Fields, Parsed>({
       try {
         await save(schema.parse(values));
       } catch (error) {
+        reportIfGone(error);
         setSetback({ field: fieldToBlame?.(error, values) ?? null, message: explain(error) });
       }
     },

@@ -16,7 +16,7 @@ export interface Notifier {
   permissionStatus(): Promise<NotificationPermission>;
 }
 
-export interface TrayNotification {
+interface TrayNotification {
   key: string;
   title: string;
   body: string;
