@@ -4,7 +4,14 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'bench/**', '**/*.config.ts'];
+const TESTS = [
+  '**/*.test.{ts,tsx}',
+  '**/test/**',
+  'apps/server/proof/**',
+  'e2e/**',
+  'bench/**',
+  '**/*.config.ts',
+];
 const SERVER = {
   regex: '^@prepaid-tag/server|/server/',
   message: 'Only the contract is shared with the server.',
@@ -31,7 +38,11 @@ export default defineConfig(
     extends: [js.configs.recommended, typescript.configs.recommended],
     languageOptions: { globals: globals.node },
   },
-  { files: ['apps/mobile/**'], extends: [expo], settings: { 'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } } } },
+  {
+    files: ['apps/mobile/**'],
+    extends: [expo],
+    settings: { 'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } } },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
