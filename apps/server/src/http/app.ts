@@ -17,6 +17,7 @@ import { signInPageRoutes } from '../sign-in/page-routes';
 import { resetLinkRoutes, sessionRoutes, signOutRoutes } from '../sign-in/routes';
 import { stockRoutes } from '../stock/routes';
 import { tagRoutes } from '../tags/routes';
+import { ownVendorRoutes, tillPageRoutes } from '../till/routes';
 import { payoutRoutes } from '../vendors/payout-routes';
 import { vendorAdminRoutes, vendorListRoutes } from '../vendors/routes';
 import { guarded } from './guards';
@@ -83,9 +84,10 @@ const browserSafeRoutes: Routes = async (app, { site }) => {
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
 
   await app.register(guarded('Holder', HOLDER_ROUTES), { site });
-  await app.register(guarded('Terminal', [afterSaleRoutes]), { site });
+  await app.register(guarded('Terminal', [afterSaleRoutes, ownVendorRoutes]), { site });
   await app.register(guarded('Operator', OPERATOR_ROUTES), { site, prefix: '/operator' });
-  for (const routes of [sessionRoutes, signInPageRoutes, publicRoutes]) await app.register(routes, { site });
+  for (const routes of [sessionRoutes, signInPageRoutes, tillPageRoutes, publicRoutes])
+    await app.register(routes, { site });
 };
 
 function useContractSchemas(app: FastifyInstance): void {
