@@ -1,0 +1,8 @@
+export const BANK_SETTINGS = {
+  BANK_CODE: 'cba',
+  BANK_USER_ID: '012345',
+  BANK_CREDIT_USER_ID: '543210',
+  BANK_USER_NAME: 'Prepaid Tag Pty Ltd',
+  BANK_BSB: '063 000',
+  BANK_ACCOUNT_NUMBER: '0099 8877',
+};
