@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -11,7 +11,7 @@ export const SECRETS = {
   OPERATOR_TOKEN: 'an-operator-token-for-tests-0123456789',
 };
 
-const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
+export const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 const COMMAND = ['--import', 'tsx', 'apps/server/src/cli/main.ts'];
 
 type Variables = Record<string, string | undefined>;
@@ -34,8 +34,11 @@ export function runCommand(args: string[], env: Variables = {}) {
 }
 
 /** Starts `prepaid-tag ARGS` as users do, and resolves once it says that it is ready. */
-export async function spawnServer(args: string[], env: Variables, nodeOptions: string[] = []) {
-  const child = spawn(process.execPath, [...nodeOptions, ...COMMAND, ...args], optionsWith(env));
+export function spawnServer(args: string[], env: Variables, nodeOptions: string[] = []) {
+  return whenReady(spawn(process.execPath, [...nodeOptions, ...COMMAND, ...args], optionsWith(env)), env);
+}
+
+export async function whenReady(child: ChildProcessWithoutNullStreams, env: Variables) {
   const exited = once(child, 'exit');
   const output = { stdout: '', stderr: '' };
   child.stderr.on('data', (chunk) => (output.stderr += chunk));
