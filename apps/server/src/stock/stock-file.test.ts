@@ -42,3 +42,11 @@ test.each([
 test('refuses a file without the header', async () => {
   await expect(read(PLAIN.replace('uid,code\n', ''))).rejects.toThrow('no header row');
 });
+
+test.each([
+  ['x'.repeat(2 ** 24), 'no header row'],
+  [`uid,code\n${','.repeat(2 ** 24)}`, 'line 2 is too long'],
+  [`uid,code${'\n'.repeat(2 ** 24)}`, 'too many lines'],
+])('refuses large junk, case %#', async (junk, words) => {
+  await expect(read(junk)).rejects.toThrow(words);
+});

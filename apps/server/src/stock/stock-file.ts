@@ -21,6 +21,10 @@ interface Layout {
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_TITLE_LINES = 100;
+const MAX_TITLE_LENGTH = 64 * 1024;
+const MAX_LINE_LENGTH = 64 * 1024;
+// Twice a spreadsheet's rows, since some programs put a blank line after each.
+const MAX_LINES = 2 ** 21;
 const CHUNK_LENGTH = 32 * 1024;
 const UID_HEADER = /^(tag|nfc)?uid$/;
 const CODE_HEADER = /^(tag|printed)?code$/;
@@ -29,8 +33,9 @@ const SCIENTIFIC = /^\d([.,]\d+)?E\+\d+$/i;
 
 /** Reads a supplier's list as spreadsheets save it. One damaged or repeated value refuses the whole file. */
 export async function readStockFile(bytes: Buffer): Promise<StockRow[]> {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
-  const layout = findLayout(text);
+  const lines = splitLines(decode(bytes));
+  const layout = findLayout(lines);
+  const text = textBelow(lines, layout.headerLine);
   const problems = new RowProblems();
   const rows: StockRow[] = [];
   const lineOfUid = new Map<string, number>();
@@ -58,8 +63,29 @@ function decode(bytes: Buffer): string {
   return new TextDecoder({ fffe: 'utf-16le', feff: 'utf-16be' }[byteOrderMark] ?? 'utf-8').decode(bytes);
 }
 
-function findLayout(text: string): Layout {
-  for (const [index, line] of text.split('\n', MAX_TITLE_LINES).entries()) {
+function splitLines(text: string): string[] {
+  const lines = text.split(/\r\n?|\n/, MAX_LINES + 1);
+  if (lines.length > MAX_LINES)
+    throw new Refusal('invalid_request', 'The file has too many lines. Split it.');
+  return lines;
+}
+
+/** Title rows are cut off unread: a stray quote in one would swallow the rows below it. */
+function textBelow(lines: string[], headerLine: number): string {
+  const overlong = lines.findIndex((line) => line.length > MAX_LINE_LENGTH);
+  if (overlong >= 0)
+    throw new Refusal(
+      'invalid_request',
+      `Nothing was imported: line ${overlong + 1} is too long to be a row.`,
+    );
+  // A spreadsheet may save a million empty rows below the last one.
+  const end = lines.findLastIndex((line) => /[^\s,;]/.test(line)) + 1;
+  return lines.slice(headerLine, end).join('\n');
+}
+
+function findLayout(lines: string[]): Layout {
+  const top = lines.slice(0, MAX_TITLE_LINES).join('\n').slice(0, MAX_TITLE_LENGTH);
+  for (const [index, line] of top.split('\n').entries()) {
     for (const delimiter of DELIMITERS) {
       const headers = splitLine(line, delimiter).map((cell) => cell.toLowerCase().replace(/[^a-z0-9]/g, ''));
       const uidColumn = findColumn(headers, 'uid', UID_HEADER);
@@ -84,15 +110,13 @@ function findColumn(headers: string[], name: string, alias: RegExp): number {
 }
 
 async function* records(text: string, layout: Layout): AsyncGenerator<{ cells: string[]; line: number }> {
-  // Title rows are cut off unread: a stray quote in one would swallow the rows below it.
-  const start = text.split('\n', layout.headerLine).join('\n').length + 1;
   const parser = parse({
     delimiter: layout.delimiter,
     relax_column_count: true,
     relax_quotes: true,
     ltrim: true,
   });
-  Readable.from(chunks(text, start)).pipe(parser);
+  Readable.from(chunks(text)).pipe(parser);
   let line = layout.headerLine + 1;
   try {
     for await (const cells of parser as AsyncIterable<string[]>) {
@@ -110,8 +134,8 @@ async function* records(text: string, layout: Layout): AsyncGenerator<{ cells: s
 }
 
 /** Pauses between chunks, so that purchases are answered while a large file is read. */
-async function* chunks(text: string, start: number): AsyncGenerator<string> {
-  for (let offset = start; offset < text.length; offset += CHUNK_LENGTH) {
+async function* chunks(text: string): AsyncGenerator<string> {
+  for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
     yield text.slice(offset, offset + CHUNK_LENGTH);
     await setImmediate();
   }
