@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, lineOfText } from './fields';
 import { CURRENCY } from './money';
 import { tag } from './tags';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, lineOfText, requestId } from './fields';
 import { MAX_TOPUP_CENTS, MIN_TOPUP_CENTS } from './limits';
 import { centsBetween } from './money';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { DEFAULT_PAGE_ROWS, MAX_PAGE_ROWS } from './limits';
 
 export const TIME_ZONE = 'Australia/Sydney';

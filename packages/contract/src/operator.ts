@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { account } from './accounts';
 import { mandate } from './banking';
 import { instant, nextCursor } from './fields';

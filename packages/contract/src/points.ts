@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, nextCursor } from './fields';
 
 export const pointsEntry = z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_LIVE_TAGS } from './limits';
 
 /** Every way that the API says no: its HTTP status and its usual words. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 const UID_SHAPE = /^[0-9A-F]{2}(?:[\s:-]*[0-9A-F]{2})*$/i;
 const UID_HEX_LENGTHS = [8, 14, 20];

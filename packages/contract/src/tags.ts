@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, lineOfText } from './fields';
 import {
   MAX_DAILY_LIMIT_CENTS,

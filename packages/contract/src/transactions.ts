@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { dayRange, id, instant, nextCursor, pageQuery } from './fields';
 
 export const TRANSACTION_TYPES = ['purchase', 'topup', 'refund'] as const;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, lineOfText } from './fields';
 
 export const listedVendor = z.object({ id, name: z.string(), category: z.string() });
