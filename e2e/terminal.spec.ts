@@ -139,6 +139,33 @@ test('refunds once when the answer is lost and the page is reloaded', async ({
   expect((await holder.account()).balanceCents).toBe(9300);
 });
 
+test('never shows Approved for a purchase that a second tab reversed', async ({
+  page,
+  context,
+  canteen,
+  holder,
+  tag,
+}) => {
+  // As on plain http off loopback.
+  await context.addInitScript(() => Reflect.deleteProperty(Crypto.prototype, 'randomUUID'));
+  const secondTab = await context.newPage();
+  await secondTab.goto('/terminal');
+  await page.route(
+    '**/authorize',
+    async (route) => {
+      const response = await route.fetch();
+      await connect(secondTab, canteen.key);
+      await expect(result(secondTab)).toContainText('Not charged');
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
+  await open(page, canteen);
+  await charge(page, tag.tagUid, '4');
+  await expect(result(page)).toContainText('Not charged');
+  expect((await holder.account()).balanceCents).toBe(10_000);
+});
+
 test('the demo approves a sample tag, declines it once blocked, and keeps it all over a restart', async ({
   page,
 }) => {
