@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { PostgresCluster } from '../test/postgres-cluster';
 import { atOnce, IS_LONG, startFleet, tally, times } from './fleet';
@@ -169,6 +171,21 @@ inRounds('events arrive once each and in order, whichever server holds the strea
       answers.map(({ transactionId }) => transactionId).sort(),
     );
   }
+});
+
+// Rival purchases also collide on their event ids. A block writes no event, so here only the lock stands guard.
+inRounds('a purchase that meets a block in mid-commit is judged after it', async () => {
+  const { holder, tag } = await newWearer();
+  const blocker = new pg.Client(cluster.url);
+  await blocker.connect();
+  onTestFinished(() => blocker.end());
+  await blocker.query('begin');
+  await blocker.query('select from accounts where id = $1 for no key update', [holder.id]);
+  await blocker.query(`update tags set status = 'blocked' where id = $1`, [tag.id]);
+  const outcomes = atOnce(3, (turn) => buy(turn, tag, 100));
+  await sleep(150);
+  await blocker.query('commit');
+  expect(tally(await outcomes)).toEqual({ tag_blocked: 3 });
 });
 
 test(`no purchase sent after a block or cancel is approved, in ${BLOCK_ROUNDS} rounds under load`, async () => {
