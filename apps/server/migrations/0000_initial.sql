@@ -83,7 +83,8 @@ CREATE TABLE "points_entries" (
 	"vendor_id" uuid NOT NULL,
 	"transaction_id" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"points" integer NOT NULL
+	"points" integer NOT NULL,
+	CONSTRAINT "points_entries_account_id_id_pk" PRIMARY KEY("account_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "purchase_answers" (
@@ -114,6 +115,13 @@ CREATE TABLE "transactions" (
 	"points_earned" integer NOT NULL,
 	"external_ref" text,
 	CONSTRAINT "transactions_positive" CHECK ("transactions"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "vendor_points" (
+	"account_id" uuid NOT NULL,
+	"vendor_id" uuid NOT NULL,
+	"points" bigint NOT NULL,
+	CONSTRAINT "vendor_points_account_id_vendor_id_pk" PRIMARY KEY("account_id","vendor_id")
 );
 --> statement-breakpoint
 CREATE TABLE "vendor_refunds" (
@@ -290,7 +298,6 @@ ALTER TABLE "terminals" ADD CONSTRAINT "terminals_vendor_id_vendors_id_fk" FOREI
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "bank_items_file_id_index" ON "bank_items" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "bank_items_pending" ON "bank_items" USING btree ("due_at") WHERE "bank_items"."outcome" is null;--> statement-breakpoint
-CREATE INDEX "points_entries_history" ON "points_entries" USING btree ("account_id","id","vendor_id","points");--> statement-breakpoint
 CREATE INDEX "transactions_history" ON "transactions" USING btree ("account_id","position","tag_id","vendor_id","local_day","type","status");--> statement-breakpoint
 CREATE INDEX "transactions_pending" ON "transactions" USING btree ("account_id","position") WHERE "transactions"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "transactions_sales" ON "transactions" USING btree ("vendor_id","local_day","position") WHERE "transactions"."status" = 'approved';--> statement-breakpoint

@@ -18,3 +18,5 @@ CREATE TRIGGER bank_items_one_file BEFORE UPDATE OF file_id ON bank_items
 ALTER TABLE accounts SET (fillfactor = 50);
 --> statement-breakpoint
 ALTER TABLE daily_spending SET (fillfactor = 70);
+--> statement-breakpoint
+ALTER TABLE vendor_points SET (fillfactor = 70);

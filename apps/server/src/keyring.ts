@@ -6,6 +6,7 @@ import {
   hash,
   hkdfSync,
   randomBytes,
+  timingSafeEqual,
   type KeyObject,
 } from 'node:crypto';
 
@@ -52,4 +53,9 @@ export function randomToken(): string {
 /** Enough for a random token: there is nothing to guess, so neither a salt nor a slow hash would add to it. */
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
+}
+
+/** In constant time, whatever the lengths. */
+export function isSameSecret(given: string, expected: string): boolean {
+  return timingSafeEqual(hash('sha256', given, 'buffer'), hash('sha256', expected, 'buffer'));
 }

@@ -1,4 +1,5 @@
 import { TIME_ZONE } from '@prepaid-tag/contract/fields';
+import type pg from 'pg';
 import type { Queries } from './database';
 import { onlyRow } from './rows';
 
@@ -17,11 +18,10 @@ export const SELECT_MOMENT = `
   select now, (now at time zone '${TIME_ZONE}')::date::text as "localDay"
   from date_trunc('milliseconds', coalesce($1::timestamptz, clock_timestamp())) as now`;
 
+export function momentQuery(clock: Clock): pg.QueryConfig {
+  return { name: 'moment', text: SELECT_MOMENT, values: [clock.stoppedAt] };
+}
+
 export async function readMoment(db: Queries, clock: Clock): Promise<Moment> {
-  const { rows } = await db.$client.query<Moment>({
-    name: 'moment',
-    text: SELECT_MOMENT,
-    values: [clock.stoppedAt],
-  });
-  return onlyRow(rows);
+  return onlyRow((await db.$client.query<Moment>(momentQuery(clock))).rows);
 }

@@ -16,6 +16,9 @@ export interface Driver {
   close(): Promise<void>;
 }
 
+/** Whatever the database's default: what is read after a lock must include all that was committed before it. */
+export const BEGIN_WRITING = 'begin isolation level read committed';
+
 const queriesOn = (client: Queries['$client']): Queries =>
   drizzle(client as pg.Client, { casing: 'snake_case' });
 
@@ -48,7 +51,7 @@ export class Database {
   }
 
   transaction<T>(work: (db: Queries) => Promise<T>): Promise<T> {
-    return this.#within('general', 'begin isolation level read committed', work);
+    return this.#within('general', BEGIN_WRITING, work);
   }
 
   /** Several reads that must agree with each other. */

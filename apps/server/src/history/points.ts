@@ -1,32 +1,34 @@
 import type { PageQuery } from '@prepaid-tag/contract/fields';
 import type { PointsPage } from '@prepaid-tag/contract/points';
-import { and, desc, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lt } from 'drizzle-orm';
 import type { Database } from '../database/database';
-import { toPage, total } from '../database/rows';
-import { pointsEntries } from '../database/schema/books';
+import { toPage } from '../database/rows';
+import { pointsEntries, vendorPoints } from '../database/schema/books';
 import { vendors } from '../database/schema/vendors';
-
-const vendorName = sql<string>`(select name from ${vendors} where id = points_entries.vendor_id)`;
 
 export function readPoints(
   database: Database,
   accountId: string,
   { cursor, limit }: PageQuery,
 ): Promise<PointsPage> {
-  const isOwn = eq(pointsEntries.accountId, accountId);
-  const points = total(pointsEntries.points);
+  const vendorName = vendors.name;
   return database.snapshot(async (db) => {
     const byVendor = await db
-      .select({ vendorId: pointsEntries.vendorId, vendorName, points })
-      .from(pointsEntries)
-      .where(isOwn)
-      .groupBy(pointsEntries.vendorId)
-      .having(gt(points, 0))
-      .orderBy(desc(points), vendorName);
+      .select({ vendorId: vendors.id, vendorName, points: vendorPoints.points })
+      .from(vendorPoints)
+      .innerJoin(vendors, eq(vendors.id, vendorPoints.vendorId))
+      .where(and(eq(vendorPoints.accountId, accountId), gt(vendorPoints.points, 0)))
+      .orderBy(desc(vendorPoints.points), vendorName);
     const fetched = await db
       .select({ entry: pointsEntries, vendorName })
       .from(pointsEntries)
-      .where(and(isOwn, cursor ? lt(pointsEntries.id, Number(cursor)) : undefined))
+      .innerJoin(vendors, eq(vendors.id, pointsEntries.vendorId))
+      .where(
+        and(
+          eq(pointsEntries.accountId, accountId),
+          cursor ? lt(pointsEntries.id, Number(cursor)) : undefined,
+        ),
+      )
       .orderBy(desc(pointsEntries.id))
       .limit(limit + 1);
 

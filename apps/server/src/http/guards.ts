@@ -1,8 +1,7 @@
-import { timingSafeEqual } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
-import { hashToken } from '../keyring';
+import { isSameSecret } from '../keyring';
 import { Refusal } from '../refusal';
-import type { Holder } from '../sign-in/identity';
+import { holderOf, type Holder } from '../sign-in/sessions';
 import { vendorIdForKey } from '../vendors/terminals';
 import type { Routes, Site } from './site';
 
@@ -24,16 +23,14 @@ export function bearerToken({ headers }: FastifyRequest): string {
 }
 
 const GUARDS: Record<Caller, (site: Site, request: FastifyRequest) => Promise<void>> = {
-  async Holder({ identity }, request) {
-    request.holder = await identity.holderOf(bearerToken(request));
+  async Holder({ context }, request) {
+    request.holder = await holderOf(context, bearerToken(request));
   },
   async Terminal({ context }, request) {
     request.vendorId = await vendorIdForKey(context.database.queries, bearerToken(request));
   },
   async Operator({ operatorToken }, request) {
-    const digest = (token: string): Buffer => Buffer.from(hashToken(token));
-    if (!timingSafeEqual(digest(bearerToken(request)), digest(operatorToken)))
-      throw new Refusal('unauthorized');
+    if (!isSameSecret(bearerToken(request), operatorToken)) throw new Refusal('unauthorized');
   },
 };
 

@@ -1,9 +1,8 @@
-import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { readMoment, type Moment } from '../database/clock';
-import type { Queries } from '../database/database';
+import { momentQuery, type Moment } from '../database/clock';
+import { BEGIN_WRITING, type Queries } from '../database/database';
 import { inOneRoundTrip } from '../database/round-trip';
-import { accounts } from '../database/schema/accounts';
+import { onlyRow } from '../database/rows';
 import { found, Refusal } from '../refusal';
 import { Journal, type LockedAccount } from './journal';
 
@@ -14,6 +13,14 @@ export interface AccountScope {
   journal: Journal;
 }
 
+/** Selects a LockedAccount. As float8, because pg returns a bigint as text; the values stay far below 2^53. */
+export const ACCOUNT_FIELDS = `
+  id, balance_cents::float8 as "balanceCents", points_balance::float8 as "pointsBalance",
+  last_event_id::float8 as "lastEventId"`;
+
+const LOCK_ACCOUNT = `
+  select ${ACCOUNT_FIELDS}, deleted_at as "deletedAt" from accounts where id = $1 for no key update`;
+
 /**
  * The one lock rule: every write to an account or its tags takes the account's row first, and only then reads.
  * That gives the cap, the immediate block and gap-free event ids, over any number of servers.
@@ -23,12 +30,16 @@ export function withAccount<T>(
   accountId: string,
   work: (scope: AccountScope) => Promise<T>,
 ): Promise<T> {
-  return database.transaction(async (db) => {
-    const [account] = await db.select().from(accounts).where(eq(accounts.id, accountId)).for('no key update');
-    const moment = await readMoment(db, clock);
+  return database.borrow('general', async (db) => {
+    const [, [account], moments] = (await inOneRoundTrip(db, [
+      { text: BEGIN_WRITING },
+      { name: 'lock-account', text: LOCK_ACCOUNT, values: [accountId] },
+      momentQuery(clock),
+    ])) as [unknown, AccountScope['account'][], Moment[]];
+    const moment = onlyRow(moments);
     const journal = new Journal(moment);
     const result = await work({ db, account: found(account, 'account'), moment, journal });
-    await inOneRoundTrip(db, journal.statements());
+    await inOneRoundTrip(db, [...journal.statements(), { text: 'commit' }]);
     return result;
   });
 }

@@ -13,6 +13,7 @@ test.each([
   ['daily_spending', 'spent_cents', 'Spending of tag'],
   ['transactions', 'amount_cents', 'by its transactions'],
   ['points_entries', 'points', 'by its entries'],
+  ['vendor_points', 'points', 'Points of account and vendor'],
   ['bank_items', 'shortfall_cents', 'Shortfall of account'],
 ])('the audit notices one too many in %s.%s', async (table, column, problem) => {
   await sql(`update ${table} set ${column} = ${column} + 1`);

@@ -41,6 +41,11 @@ const CHECKS = [
      union all select account_id, -points_reversed from vendor_refunds join transactions on id = purchase_id`,
   ),
   disagreements(
+    'Points of account and vendor %s',
+    `select account_id || ' ' || vendor_id, points from vendor_points`,
+    `select account_id || ' ' || vendor_id, sum(points) from points_entries group by account_id, vendor_id`,
+  ),
+  disagreements(
     'Spending of tag and day %s',
     `select tag_id || ' ' || local_day, spent_cents from daily_spending`,
     `select tag_id || ' ' || local_day, sum(amount_cents) from transactions where ${APPROVED_PURCHASE}

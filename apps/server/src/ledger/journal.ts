@@ -92,7 +92,10 @@ const WRITE_JOURNAL = `
   ), new_ledger as (
     insert into ledger (${LEDGER.names}, created_at) select *, $1 from ${LEDGER.table}
   ), new_points as (
-    insert into points_entries (${POINTS.names}, created_at) select *, $1 from ${POINTS.table}
+    insert into points_entries (${POINTS.names}, created_at) select *, $1 from ${POINTS.table} returning *
+  ), new_vendor_points as (
+    insert into vendor_points select account_id, vendor_id, sum(points) from new_points group by 1, 2
+    on conflict (account_id, vendor_id) do update set points = vendor_points.points + excluded.points
   ), new_events as (
     insert into events (${EVENTS.names}) select * from ${EVENTS.table}
   ), new_spending as (

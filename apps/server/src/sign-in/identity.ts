@@ -4,7 +4,6 @@ import { drizzleAdapter } from 'better-auth/adapters/drizzle';
 import { isAPIError } from 'better-auth/api';
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
 import { betterAuth } from 'better-auth/minimal';
-import { bearer } from 'better-auth/plugins/bearer';
 import { eq } from 'drizzle-orm';
 import limitConcurrency from 'p-limit';
 import type { Context } from '../context';
@@ -13,23 +12,17 @@ import { hashToken, randomToken } from '../keyring';
 import { recordAction } from '../operator/action-log';
 import { found, Refusal } from '../refusal';
 import { countAttempt, forgiveAttempt, type AttemptLimit } from './failed-attempts';
+import { bearerTokenFor, SESSION_SECONDS } from './sessions';
 
-const SESSION_SECONDS = 30 * 24 * 3600;
 const RESET_LINK_MS = 3600_000;
 const FAILED_SIGN_INS: AttemptLimit = { attempts: 10, windowMinutes: 15 };
 
-// Tokens are checked on the same four threads. One stays free, so that a rush of sign-ins cannot delay a block.
+// Of Node's four threads one stays free, so that a rush of sign-ins cannot hold up files and name look-ups.
 const onHashingThread = limitConcurrency(3);
 
 export interface Credentials {
   email: string;
   password: string;
-}
-
-export interface Holder {
-  accountId: string;
-  sessionId: string;
-  expiresAt: Date;
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the library derives it from the options
@@ -52,9 +45,7 @@ function createAuth({ database, keyring }: Context) {
         verify: (attempt) => onHashingThread(verifyPassword, attempt),
       },
     },
-    session: { expiresIn: SESSION_SECONDS, updateAge: 60 },
-    // Without the signature, a token read from the database would be enough to sign in.
-    plugins: [bearer({ requireSignature: true })],
+    session: { expiresIn: SESSION_SECONDS },
     advanced: { database: { generateId: false } },
     telemetry: { enabled: false },
     // Its messages quote emails and bound values.
@@ -62,7 +53,7 @@ function createAuth({ database, keyring }: Context) {
   });
 }
 
-/** Passwords and sign-ins, kept by better-auth in our own database. */
+/** Passwords, and the sign-ins that they start, kept by better-auth in our own database. */
 export class Identity {
   readonly #auth: ReturnType<typeof createAuth>['api'];
 
@@ -73,7 +64,9 @@ export class Identity {
   /** Resolves to the new sign-in's token. */
   async signUp(details: Credentials): Promise<string> {
     try {
-      return tokenFrom(await this.#auth.signUpEmail({ body: { ...details, name: '' }, returnHeaders: true }));
+      const { token } = await this.#auth.signUpEmail({ body: { ...details, name: '' } });
+      if (!token) throw new Error('The sign-up made no sign-in');
+      return bearerTokenFor(this.context.keyring, token);
     } catch (error) {
       const isTaken = await this.context.database.queries.$count(users, eq(users.email, details.email));
       throw isAPIError(error) && isTaken ? new Refusal('email_taken') : error;
@@ -86,27 +79,10 @@ export class Identity {
     const attempt = keyring.digest('sign-in', `${clientAddress} ${details.email}`);
     await countAttempt(database.queries, attempt, FAILED_SIGN_INS);
     const signedIn = await this.#auth
-      .signInEmail({ body: details, returnHeaders: true })
+      .signInEmail({ body: details })
       .catch(refusingAs(new Refusal('unauthorized', 'The email or password is wrong.')));
     await forgiveAttempt(database.queries, attempt);
-    return tokenFrom(signedIn);
-  }
-
-  /** Also extends the sign-in. */
-  async holderOf(token: string): Promise<Holder> {
-    const signedOut = new Refusal('unauthorized', 'Your sign-in has ended. Sign in again.');
-    const headers = new Headers({ authorization: `Bearer ${token}` });
-    const current = await this.#auth.getSession({ headers }).catch(refusingAs(signedOut));
-    if (!current) throw signedOut;
-    return {
-      accountId: current.user.id,
-      sessionId: current.session.id,
-      expiresAt: current.session.expiresAt,
-    };
-  }
-
-  async signOut({ sessionId }: Holder): Promise<void> {
-    await this.context.database.queries.delete(sessions).where(eq(sessions.id, sessionId));
+    return bearerTokenFor(keyring, signedIn.token);
   }
 
   /** A newer link replaces the one before. Only a hash of its token is stored. */
@@ -145,13 +121,7 @@ export class Identity {
 /** Where better-auth's resetPassword looks for the token that it is given. */
 const resetIdentifier = (token: string): string => `reset-password:${hashToken(token)}`;
 
-function tokenFrom({ headers }: { headers: Headers }): string {
-  const token = headers.get('set-auth-token');
-  if (!token) throw new Error('The sign-in produced no token');
-  return token;
-}
-
-/** A database fault must stay a fault: as a 401 it would sign the holder out. */
+/** A database fault must stay a fault, and not pass for a wrong password or link. */
 function refusingAs(refusal: Refusal): (error: unknown) => never {
   return (error) => {
     throw isAPIError(error) && error.statusCode < 500 ? refusal : error;

@@ -3,8 +3,9 @@ import { holderLookup, resetLink } from '@prepaid-tag/contract/operator';
 import { openAccountIfNew, readAccount } from '../accounts/account';
 import { NO_CONTENT, type Routes } from '../http/site';
 import { redeemCode } from './codes';
+import { holderOf, signOut } from './sessions';
 
-export const sessionRoutes: Routes = async (app, { site: { context, identity } }) => {
+export const sessionRoutes: Routes = async (app, { site: { context } }) => {
   app.post(
     '/session',
     {
@@ -18,19 +19,19 @@ export const sessionRoutes: Routes = async (app, { site: { context, identity } }
     },
     async ({ body }) => {
       const token = await redeemCode(context, body.code, body.codeVerifier);
-      const { accountId, expiresAt } = await identity.holderOf(token);
+      const { accountId, expiresAt } = await holderOf(context, token);
       await openAccountIfNew(context, accountId);
       return { token, expiresAt: expiresAt.toISOString(), account: await readAccount(context, accountId) };
     },
   );
 };
 
-export const signOutRoutes: Routes = async (app, { site: { identity } }) => {
+export const signOutRoutes: Routes = async (app, { site: { context } }) => {
   app.delete(
     '/session',
     { schema: { summary: 'Sign out', response: NO_CONTENT } },
     async ({ holder }, reply) => {
-      await identity.signOut(holder);
+      await signOut(context, holder);
       return reply.code(204).send();
     },
   );

@@ -8,7 +8,7 @@ import {
 } from '@prepaid-tag/contract/tags';
 import { z } from 'zod';
 import { BY_ID, type Routes } from '../http/site';
-import type { Holder } from '../sign-in/identity';
+import type { Holder } from '../sign-in/sessions';
 import { changePin, editTag, setTagStatus, setVendorBlock, type TagAddress } from './controls';
 import { linkTag } from './link';
 

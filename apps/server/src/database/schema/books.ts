@@ -89,7 +89,14 @@ export const pointsEntries = pgTable(
     createdAt: instant().notNull(),
     points: integer().notNull(),
   },
-  (table) => [index('points_entries_history').on(table.accountId, table.id, table.vendorId, table.points)],
+  (table) => [primaryKey({ columns: [table.accountId, table.id] })],
+);
+
+/** The sum of the entries, kept so that Points costs the same at any size of history. */
+export const vendorPoints = pgTable(
+  'vendor_points',
+  { accountId: uuid().notNull(), vendorId: uuid().notNull(), points: wholeNumber().notNull() },
+  (table) => [primaryKey({ columns: [table.accountId, table.vendorId] })],
 );
 
 /** Status and points are copied, so that a late reader still sees each result in turn. */
