@@ -6,7 +6,7 @@ import { World } from './world';
 
 const { SIMULATION_OPERATIONS = '2000', SIMULATION_SEED = '1' } = process.env;
 const operations = Number(SIMULATION_OPERATIONS);
-const seed = SIMULATION_SEED === 'random' ? Date.now() % 2 ** 31 : Number(SIMULATION_SEED);
+const seed = Number(SIMULATION_SEED);
 const OPERATIONS_PER_RUN = 2000;
 
 const server = await serverForTests();

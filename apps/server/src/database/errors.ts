@@ -1,7 +1,7 @@
 import type pg from 'pg';
 
-const UNIQUE_VIOLATION = '23505';
-const CONTENTION = [UNIQUE_VIOLATION, '40P01', '55P03'];
+// A duplicate key, a deadlock, a lock not granted in time.
+const CONTENTION = ['23505', '40P01', '55P03'];
 // Connection faults, lack of resources, shutdown, a standby that cannot write, an idle transaction ended.
 const SERVER_AWAY = /^(08|53|57|25006|25P03)/;
 
@@ -22,8 +22,6 @@ export function sqlState(error: unknown): string {
   const fromServer = causesOf(error).find((cause): cause is pg.DatabaseError => 'severity' in cause);
   return fromServer?.code ?? '';
 }
-
-export const isUniqueViolation = (error: unknown): boolean => sqlState(error) === UNIQUE_VIOLATION;
 
 /** Another transaction got there first. Nothing was written, and deciding again will settle it. */
 export const isContention = (error: unknown): boolean => CONTENTION.includes(sqlState(error));
