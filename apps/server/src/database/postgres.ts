@@ -1,7 +1,7 @@
 import pg from 'pg';
 import type { Driver, PoolName } from './database';
 
-const PURCHASE_LANES = 2;
+const PURCHASE_LANES = 3;
 
 /** Short enough that a terminal hears within 2 seconds that the database is away. */
 const PURCHASE_TIMEOUT_MS = 1500;
