@@ -2,13 +2,14 @@ import type { FileConfirmation } from '@prepaid-tag/contract/bank-files';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import { readMoment } from '../database/clock';
+import { isAnyOf } from '../database/rows';
 import { inOneRoundTrip } from '../database/round-trip';
 import { accounts } from '../database/schema/accounts';
 import { bankItems } from '../database/schema/banking';
 import { transactions } from '../database/schema/books';
 import { Journal } from '../ledger/journal';
 import { recordAction } from '../operator/action-log';
-import { findFile, isAnyOf } from './files';
+import { findFile } from './files';
 import { bookOutcome } from './settlement';
 
 const ITEMS_PER_COMMIT = 200;

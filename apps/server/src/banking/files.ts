@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import type { BankFile, ExportedBankFile } from '@prepaid-tag/contract/bank-files';
-import { and, count, desc, eq, isNull, lte, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { readMoment } from '../database/clock';
 import type { Queries } from '../database/database';
-import { onlyRow, total } from '../database/rows';
+import { isAnyOf, onlyRow, total } from '../database/rows';
 import { bankFiles, bankItems, type BankItemKind } from '../database/schema/banking';
 import { transactions } from '../database/schema/books';
 import { recordAction } from '../operator/action-log';
@@ -66,11 +66,6 @@ export function claimForFile(
     };
     return { id, kind, localDay, createdAt: now.toISOString(), totalCents, ...counts };
   });
-}
-
-/** One array parameter, where a list would be one parameter for each id. */
-export function isAnyOf(column: Column, ids: string[]): SQL {
-  return sql`${column} = any (${sql.param(ids)}::uuid[])`;
 }
 
 export async function listFiles(db: Queries): Promise<BankFile[]> {

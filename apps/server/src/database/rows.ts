@@ -13,6 +13,11 @@ export function hasId(column: Column, id: string): SQL {
   return isUuid(id) ? eq(column, id) : sql`false`;
 }
 
+/** One array parameter, where a list would be one parameter for each id. */
+export function isAnyOf(column: Column, ids: string[]): SQL {
+  return sql`${column} = any (${sql.param(ids)}::uuid[])`;
+}
+
 export function withinDays(column: Column, { from, to }: DayRange): SQL | undefined {
   return and(from ? gte(column, from) : undefined, to ? lte(column, to) : undefined);
 }

@@ -1,7 +1,7 @@
 import type { Transaction } from '@prepaid-tag/contract/transactions';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Queries } from '../database/database';
-import { onlyRow } from '../database/rows';
+import { isAnyOf, onlyRow } from '../database/rows';
 import { accounts } from '../database/schema/accounts';
 import { events, transactions } from '../database/schema/books';
 import { sessions } from '../database/schema/sign-in';
@@ -57,12 +57,12 @@ export class EventFeed {
 
   /** Lacks the sign-ins that have ended. */
   async #newestEventIds(listeners: Listener[]): Promise<Map<string, number>> {
-    const sessionIds = sql.param(listeners.map(({ sessionId }) => sessionId));
+    const sessionIds = listeners.map(({ sessionId }) => sessionId);
     const live = await this.db
       .select({ sessionId: sessions.id, lastEventId: accounts.lastEventId })
       .from(sessions)
       .innerJoin(accounts, eq(accounts.id, sessions.userId))
-      .where(and(sql`${sessions.id} = any (${sessionIds}::uuid[])`, gt(sessions.expiresAt, new Date())));
+      .where(and(isAnyOf(sessions.id, sessionIds), gt(sessions.expiresAt, new Date())));
     return new Map(live.map(({ sessionId, lastEventId }) => [sessionId, lastEventId]));
   }
 
